@@ -1,0 +1,42 @@
+import { compareNewestFirst } from '@lib/quake/ordering';
+import type { Quake } from '@lib/quake/quake';
+
+import { mergeDuplicates } from './mergeDuplicates';
+import { isTimestamp, parseFeature } from './parseFeature';
+import type { FeedResult } from './types';
+
+// USGS truncates a feed at 30,000 events, which is about 22 MB.
+export const MAX_FEED_SIZE = 40_000_000;
+export const MAX_FEED_EVENTS = 50_000;
+
+type ParsedFeed = { generatedAt: number | null; quakes: Quake[] };
+
+type UncheckedCollection = {
+  type?: unknown;
+  metadata?: { generated?: unknown } | null;
+  features?: unknown;
+} | null;
+
+export function parseFeed(text: string): FeedResult<ParsedFeed> {
+  if (text.length > MAX_FEED_SIZE) return { ok: false, failure: { kind: 'too-large' } };
+
+  let collection: UncheckedCollection;
+  try {
+    collection = JSON.parse(text);
+  } catch {
+    return { ok: false, failure: { kind: 'malformed' } };
+  }
+  if (collection?.type !== 'FeatureCollection' || !Array.isArray(collection.features)) {
+    return { ok: false, failure: { kind: 'malformed' } };
+  }
+  if (collection.features.length > MAX_FEED_EVENTS) {
+    return { ok: false, failure: { kind: 'too-large' } };
+  }
+
+  const records = collection.features.map(parseFeature).filter((quake) => quake !== null);
+  const quakes = mergeDuplicates(records)
+    .filter((quake) => quake.status !== 'deleted')
+    .sort(compareNewestFirst);
+  const generated = collection.metadata?.generated;
+  return { ok: true, value: { generatedAt: isTimestamp(generated) ? generated : null, quakes } };
+}

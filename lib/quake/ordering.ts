@@ -1,0 +1,21 @@
+import type { Quake } from './quake';
+
+// Both comparators are total orders, so no result depends on the order of the input.
+
+export function compareNewestFirst(first: Quake, second: Quake): number {
+  if (first.time !== second.time) return second.time - first.time;
+  if (first.id === second.id) return 0;
+  return first.id < second.id ? -1 : 1;
+}
+
+export function compareStrongestFirst(first: Quake, second: Quake): number {
+  if (first.mag === second.mag) return compareNewestFirst(first, second);
+  return (second.mag ?? -Infinity) < (first.mag ?? -Infinity) ? -1 : 1;
+}
+
+export function findStrongest(quakes: readonly Quake[]): Quake | null {
+  if (quakes.length === 0) return null;
+  return quakes.reduce((strongest, quake) =>
+    compareStrongestFirst(quake, strongest) < 0 ? quake : strongest,
+  );
+}
