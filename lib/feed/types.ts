@@ -24,3 +24,6 @@ export type FeedSnapshot = {
   generatedAt: number;
   quakes: Quake[];
 };
+
+/** An event held outside the feed. Only a snapshot fetched at `fetchedAt` or later supersedes it. */
+export type QuakeRecord = { quake: Quake; fetchedAt?: number };

@@ -4,7 +4,7 @@ import { getReportUrl } from '@lib/quake/reportUrl';
 import type { Units } from '@lib/storage/schemas';
 
 import { formatUtcDateTime } from './dateTime';
-import { formatDistance } from './distance';
+import { convertDistance, formatDistance } from './distance';
 
 /** Matches the start of "12 km N of X", "12km N of X", "~12km N of X" and "2 km of X". */
 const PLACE_OFFSET_PATTERN = /^(~?)(\d+(?:\.\d+)?) ?km (?:([NSEW]{1,3}) )?of /;
@@ -15,6 +15,12 @@ export function formatMagnitude(mag: number | null): string {
 
 export function formatMagnitudeTag(mag: number | null): string {
   return `M${formatMagnitude(mag)}`;
+}
+
+/** A negative depth that rounds to 0 is displayed as 0. */
+export function formatDepth(depthKm: number, units: Units): string {
+  const distance = formatDistance(Math.abs(depthKm), units);
+  return convertDistance(depthKm, units) <= -0.5 ? `${distance} above sea level` : distance;
 }
 
 /** Converts the leading distance to `units`. Text in any other form is kept. */

@@ -3,9 +3,9 @@ import type { Quake } from '@lib/quake/quake';
 import type { Units } from '@lib/storage/schemas';
 
 import { formatRelativeTime } from './dateTime';
-import { formatDistance } from './distance';
+
 import { BAND_LABELS } from './labels';
-import { formatEventType, formatMagnitude, formatPlace, joinParts } from './quakeText';
+import { formatDepth, formatEventType, formatMagnitude, formatPlace, joinParts } from './quakeText';
 
 const UNIT_NAMES: Record<string, string> = {
   km: 'kilometre',
@@ -44,7 +44,7 @@ export function describeRow(
 ): string {
   const facts = [
     formatRelativeTime(quake.time, now),
-    quake.depthKm === null ? null : `depth ${formatDistance(quake.depthKm, units)}`,
+    quake.depthKm === null ? null : `depth ${formatDepth(quake.depthKm, units)}`,
     offset && `distance ${offset}`,
   ];
   return `${describeQuake(quake, units)}, ${expandAbbreviations(joinParts(facts, ', '))}`;

@@ -1,4 +1,7 @@
 import { type Timeframe, TIMEFRAME_MS } from '@lib/feed/filter';
+import { BAND_LABELS } from '@lib/format/labels';
+import { formatInteger } from '@lib/format/numbers';
+import { sumNumbers } from '@lib/math';
 import { type Band, BANDS, getBand } from '@lib/quake/magnitude';
 import { findStrongest } from '@lib/quake/ordering';
 import type { Quake } from '@lib/quake/quake';
@@ -44,6 +47,23 @@ export function summarizeFeed(
     totals[band]++;
   }
   return { eventCount: quakes.length, strongest: findStrongestMeasured(quakes), totals, bins };
+}
+
+/** Returns the spoken equivalent of the bar chart. */
+export function describeSummary({ totals, bins }: FeedSummary, timeframe: Timeframe): string {
+  const bandTexts = getPresentBands(totals).map(
+    (band) => `${formatInteger(totals[band])} ${BAND_LABELS[band]}`,
+  );
+  const binCounts = bins.map(countBinEvents);
+  return (
+    `Chart of events over the past ${timeframe}: ${bandTexts.join(', ')}. ` +
+    `The busiest of its ${bins.length} periods has ${formatInteger(Math.max(...binCounts))}, ` +
+    `and the latest has ${formatInteger(binCounts[bins.length - 1])}.`
+  );
+}
+
+export function countBinEvents(bin: BandCounts): number {
+  return sumNumbers(Object.values(bin));
 }
 
 export function findStrongestMeasured(quakes: readonly Quake[]): Quake | null {

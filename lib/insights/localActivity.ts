@@ -6,8 +6,10 @@ import { HOUR_MS } from '@lib/time';
 export const LOCAL_RADIUS_KM = 300;
 const SPARSE_EVENT_COUNT = 5;
 
-export function isRecent(quake: Quake, now: number): boolean {
-  return now - quake.time <= HOUR_MS;
+/** Counts the events of the past hour. `quakes` is sorted newest first, so they are its prefix. */
+export function countRecent(quakes: readonly Quake[], now: number): number {
+  const firstOlderIndex = quakes.findIndex((quake) => now - quake.time > HOUR_MS);
+  return firstOlderIndex < 0 ? quakes.length : firstOlderIndex;
 }
 
 /** Returns the events within `LOCAL_RADIUS_KM` of the list's origin, newest first. */

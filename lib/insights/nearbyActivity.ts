@@ -1,10 +1,14 @@
+import { formatDistance } from '@lib/format/distance';
+import { formatCount, formatInteger } from '@lib/format/numbers';
+import { joinParts } from '@lib/format/quakeText';
+import type { Units } from '@lib/storage/schemas';
 import { isInCircle } from '@lib/geo/sphere';
 import { hasCommonId } from '@lib/quake/identity';
 import type { Quake } from '@lib/quake/quake';
 
 import { findStrongestMeasured } from './feedSummary';
 
-export const NEARBY_RADIUS_KM = 100;
+const NEARBY_RADIUS_KM = 100;
 
 export type NearbyActivity = {
   others: Quake[];
@@ -28,4 +32,16 @@ export function getNearbyActivity(quake: Quake, quakes: readonly Quake[]): Nearb
     simultaneousCount: others.length - beforeCount - afterCount,
     strongestOther: findStrongestMeasured(others),
   };
+}
+
+export function describeNearbyActivity(activity: NearbyActivity, units: Units): string {
+  const { others, beforeCount, afterCount, simultaneousCount } = activity;
+  const radius = formatDistance(NEARBY_RADIUS_KM, units);
+  if (others.length === 0) return `No other events within ${radius}.`;
+  const counts = [
+    `${formatInteger(beforeCount)} before this one`,
+    simultaneousCount > 0 ? `${formatInteger(simultaneousCount)} at the same time` : null,
+    `${formatInteger(afterCount)} after`,
+  ];
+  return `${formatCount(others.length, 'other event')} within ${radius}: ${joinParts(counts, ', ')}.`;
 }

@@ -1,9 +1,12 @@
 import { formatLocalDateTime, formatUtcDateTime } from '@lib/format/dateTime';
-import { convertDistance, formatDistance } from '@lib/format/distance';
+import { convertDistance, formatDistance, formatOffset } from '@lib/format/distance';
 import { formatDecimal, formatInteger } from '@lib/format/numbers';
 import { formatMagnitude, joinParts } from '@lib/format/quakeText';
 import type { Quake } from '@lib/quake/quake';
-import type { Units } from '@lib/storage/schemas';
+import type { LatLon } from '@lib/geo/coordinates';
+import { isInCircle } from '@lib/geo/sphere';
+import type { Units, WatchArea } from '@lib/storage/schemas';
+import { getAreaCircle } from '@lib/watch/watchArea';
 
 export type Fact = { label: string; value: string; note?: string; isMonospace?: boolean };
 
@@ -26,6 +29,25 @@ export function getTimeFacts(quake: Quake, uses24Hour: boolean): Fact[] {
     { label: 'Local time', value: formatLocalDateTime(quake.time, uses24Hour) },
     { label: 'UTC time', value: formatUtcDateTime(quake.time) },
   ];
+}
+
+export function getDistanceFacts(
+  quake: Quake,
+  position: LatLon | null,
+  area: WatchArea | null,
+  units: Units,
+): Fact[] {
+  const facts: Fact[] = [];
+  if (position)
+    facts.push({ label: 'Distance from you', value: formatOffset(position, quake, units) });
+  const circle = area && getAreaCircle(area);
+  if (circle && isInCircle(circle, quake)) {
+    facts.push({
+      label: 'Distance from area centre',
+      value: formatOffset(circle.center, quake, units),
+    });
+  }
+  return facts;
 }
 
 export function getLocationFacts(quake: Quake, units: Units): Fact[] {

@@ -14,7 +14,8 @@ import { clampNumber } from '@lib/math';
 export const MIN_ZOOM = 1;
 export const WORLD_ZOOM = 2;
 export const MAX_ZOOM = 17;
-const FIT_MARGIN = 36;
+// The vertical margin keeps markers clear of the buttons above the sheet.
+const MARKER_MARGIN = { x: 40, y: 72 };
 const MIN_FIT_SIZE = 48;
 const MAX_POLAR_ZOOM = 6;
 
@@ -58,7 +59,11 @@ export function centerCameraOn(point: LatLon, minZoom: number, layout: MapLayout
   return { lat: point.lat, lon: point.lon, zoom: clampNumber(zoom, MIN_ZOOM, MAX_ZOOM) };
 }
 
-export function fitCameraToBounds(bounds: Bounds, layout: MapLayout, margin = FIT_MARGIN): Camera {
+export function fitCameraToBounds(
+  bounds: Bounds,
+  layout: MapLayout,
+  margin = MARKER_MARGIN,
+): Camera {
   const left = projectLongitude(bounds.west);
   const right = projectLongitude(bounds.east);
   const top = projectLatitude(bounds.north);
@@ -76,12 +81,22 @@ export function getZoomToInclude(center: LatLon, points: LatLon[], layout: MapLa
   const centerY = projectLatitude(center.lat);
   const offsetsX = points.map(({ lon }) => getWrappedDistanceX(projectLongitude(lon), centerX));
   const offsetsY = points.map(({ lat }) => Math.abs(projectLatitude(lat) - centerY));
-  return getFitZoom(2 * Math.max(0, ...offsetsX), 2 * Math.max(0, ...offsetsY), layout, FIT_MARGIN);
+  return getFitZoom(
+    2 * Math.max(0, ...offsetsX),
+    2 * Math.max(0, ...offsetsY),
+    layout,
+    MARKER_MARGIN,
+  );
 }
 
-function getFitZoom(spanX: number, spanY: number, layout: MapLayout, margin: number): number {
-  const width = Math.max(layout.width - 2 * margin, MIN_FIT_SIZE);
-  const height = Math.max(getUncoveredHeight(layout) - 2 * margin, MIN_FIT_SIZE);
+function getFitZoom(
+  spanX: number,
+  spanY: number,
+  layout: MapLayout,
+  margin: { x: number; y: number },
+): number {
+  const width = Math.max(layout.width - 2 * margin.x, MIN_FIT_SIZE);
+  const height = Math.max(getUncoveredHeight(layout) - 2 * margin.y, MIN_FIT_SIZE);
   const zoom = Math.min(getZoomForSpan(spanX, width), getZoomForSpan(spanY, height));
   return clampNumber(zoom, MIN_ZOOM, MAX_ZOOM);
 }

@@ -6,6 +6,9 @@ import { RADIUS_KM } from '@lib/watch/radius';
 
 // Each field has its own fallback, so that one damaged field does not reset the others.
 
+export const SCOPES = ['world', 'near', 'watch'] as const;
+export const UNITS = ['km', 'mi'] as const;
+
 export const timestampSchema = v.custom<number>(isTimestamp);
 
 function createRangeSchema(min: number, max: number) {
@@ -16,8 +19,8 @@ const settingsFields = v.object({
   disclaimerAccepted: v.fallback(v.boolean(), false),
   magFilter: v.fallback(v.picklist(MAG_FILTERS), '2.5'),
   timeframe: v.fallback(v.picklist(TIMEFRAMES), 'day'),
-  scope: v.fallback(v.picklist(['world', 'near', 'watch']), 'world'),
-  units: v.fallback(v.picklist(['km', 'mi']), 'km'),
+  scope: v.fallback(v.picklist(SCOPES), 'world'),
+  units: v.fallback(v.picklist(UNITS), 'km'),
   notificationsOn: v.fallback(v.boolean(), false),
   /** True when notices are off because the system permission was refused or withdrawn. */
   notificationsDenied: v.fallback(v.boolean(), false),

@@ -38,8 +38,10 @@ export function parseCoordinate(text: string, axis: Axis): FieldResult<number> {
 
   const angle = parseDecimal(degrees) + parseDecimal(minutes) / 60 + parseDecimal(seconds) / 3600;
   if (angle > limit) return createError(`${label} must be between −${limit} and ${limit}.`);
-  const isNegative = angle > 0 && (sign === '-' || hemisphere === negative);
-  return { ok: true, value: isNegative ? -angle : angle };
+  // Six decimals are about 10 cm, and never print in exponent notation.
+  const rounded = Number(angle.toFixed(6));
+  const isNegative = rounded > 0 && (sign === '-' || hemisphere === negative);
+  return { ok: true, value: isNegative ? -rounded : rounded };
 }
 
 /** Maps the characters that phone keyboards and web pages produce to their ASCII forms. */

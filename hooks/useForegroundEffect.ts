@@ -1,0 +1,13 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+/** Calls `callback` each time the app returns to the foreground, but not on mount. */
+export function useForegroundEffect(callback: () => void) {
+  const handleForeground = useEffectEvent(callback);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') handleForeground();
+    });
+    return () => subscription.remove();
+  }, []);
+}
