@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+
+import { AppText } from '@components/ui/AppText';
+import { Icon } from '@components/ui/Icon';
+import { IconButton } from '@components/ui/IconButton';
+import { getFloatingStyle } from '@components/ui/surfaceStyles';
+import { TouchTarget } from '@components/ui/TouchTarget';
+import { createStylesHook } from '@hooks/createStylesHook';
+import { useSettings } from '@hooks/useSettings';
+import { useStackNavigation } from '@hooks/useStackNavigation';
+import { RADII, SPACING } from '@lib/brand/metrics';
+import { formatFilter } from '@lib/format/labels';
+import type { Scope } from '@lib/storage/schemas';
+
+import { ScopeSwitch } from './ScopeSwitch';
+
+export function MainControls({ scope }: { scope: Scope }) {
+  const styles = useStyles();
+  const navigation = useStackNavigation();
+  const filterText = formatFilter(useSettings());
+  return (
+    <View style={styles.controls}>
+      <ScopeSwitch scope={scope} />
+      <View style={styles.secondRow}>
+        <TouchTarget
+          testID="filter-chip"
+          label={`Filters: ${filterText}`}
+          onPress={() => navigation.navigate('Filter')}
+          style={styles.filterChip}
+        >
+          <Icon name="tune" size={18} />
+          <AppText variant="label">{filterText}</AppText>
+        </TouchTarget>
+        <IconButton
+          label="Settings"
+          icon="settings"
+          variant="floating"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  controls: { gap: SPACING.sm, pointerEvents: 'box-none' },
+  secondRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  filterChip: {
+    ...getFloatingStyle(colors),
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.pill,
+  },
+}));

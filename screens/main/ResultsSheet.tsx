@@ -1,0 +1,83 @@
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  useBottomSheetScrollableCreator,
+} from '@gorhom/bottom-sheet';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@components/ui/IconButton';
+import { ANIMATION_DURATION_MS } from '@lib/brand/metrics';
+
+import { ListHeader } from './list/ListHeader';
+import { QuakeList } from './list/QuakeList';
+import { SHEET_HANDLE_HEIGHT, useMainStyles } from './styles';
+import type { ScopeResults } from './useScopeResults';
+import type { SelectedQuake } from './useSelectedQuake';
+import { SHEET_STOPS, type SheetState } from './useSheetState';
+
+const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
+
+type Props = { results: ScopeResults; selected: SelectedQuake | null; sheet: SheetState };
+
+export function ResultsSheet({ results, selected, sheet }: Props) {
+  const { stopIndex, setStopIndex, stopHeights } = sheet;
+  const insets = useSafeAreaInsets();
+  const SheetScrollView = useBottomSheetScrollableCreator();
+  // Without a parent of fixed height, FlashList mounts every row.
+  const height = stopHeights[SHEET_STOPS.full] - SHEET_HANDLE_HEIGHT;
+
+  return (
+    <BottomSheet
+      index={stopIndex}
+      snapPoints={stopHeights}
+      onChange={(index) => setStopIndex(Math.max(index, SHEET_STOPS.peek))}
+      enableDynamicSizing={false}
+      animateOnMount={false}
+      animationConfigs={ANIMATION_CONFIG}
+      // By default the sheet is one adjustable element, which hides the rows from screen readers.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      handleComponent={SheetHandle}
+      backgroundComponent={SheetBackground}
+    >
+      <View
+        testID="results-sheet"
+        style={{ height, paddingLeft: insets.left, paddingRight: insets.right }}
+      >
+        <ListHeader results={results}>
+          {stopIndex === SHEET_STOPS.full ? (
+            <IconButton
+              label="Collapse list"
+              icon="expand-more"
+              onPress={() => setStopIndex(SHEET_STOPS.peek)}
+            />
+          ) : (
+            <IconButton
+              label="Expand list"
+              icon="expand-less"
+              onPress={() => setStopIndex(stopIndex + 1)}
+            />
+          )}
+        </ListHeader>
+        <QuakeList results={results} selected={selected} renderScrollComponent={SheetScrollView} />
+      </View>
+    </BottomSheet>
+  );
+}
+
+// The library's handle and background have the role "adjustable" but no accessibility actions.
+
+function SheetHandle() {
+  const styles = useMainStyles();
+  return (
+    <View style={styles.sheetHandle}>
+      <View style={styles.sheetIndicator} />
+    </View>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const styles = useMainStyles();
+  return <View style={[style, styles.sheetBackground]} />;
+}
