@@ -1,9 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { parseFeed } from '@lib/feed/parseFeed';
-
-import type { Capture } from '../test/fakes/features';
+import { type Capture, parseCapture } from '../test/fakes/features';
 
 // The package's `exports` map hides its data files.
 export const SAMPLE_CAPTURE_PATH = path.resolve('node_modules/vega-datasets/data/earthquakes.json');
@@ -15,9 +13,5 @@ export function resolveArgumentPath(argument: string): string {
 
 export function readCapture(filePath: string): Capture & { text: string } {
   const text = new TextDecoder().decode(readFileSync(filePath));
-  const parsed = parseFeed(text);
-  if (!parsed.ok) throw new Error(`${filePath} is not a usable feed: ${parsed.failure.kind}`);
-  if (parsed.value.generatedAt === null) throw new Error(`${filePath} has no metadata.generated`);
-  const capture: Capture = JSON.parse(text);
-  return { ...capture, features: capture.features.filter((feature) => feature?.properties), text };
+  return { ...parseCapture(text, filePath), text };
 }

@@ -1,3 +1,5 @@
+import { parseFeed } from '@lib/feed/parseFeed';
+
 /** A GeoJSON feature in the format of the USGS summary feeds. */
 export type FeedFeature = {
   type: 'Feature';
@@ -50,6 +52,21 @@ export function createFeature(options: FeatureOptions): FeedFeature {
 
 export function createFeedText(features: unknown[], generated: number): string {
   return JSON.stringify({ type: 'FeatureCollection', metadata: { generated }, features });
+}
+
+/** Throws when the app's parser rejects `text`. */
+export function parseCapture(text: string, fileName: string): Capture {
+  const parsed = parseFeed(text);
+  if (!parsed.ok)
+    throw new Error(`${fileName} is not a usable USGS GeoJSON feed (${parsed.failure.kind})`);
+  const { generatedAt, quakes } = parsed.value;
+  const features: (FeedFeature | null)[] = JSON.parse(text).features;
+  return {
+    metadata: { generated: generatedAt ?? quakes.at(0)?.time ?? 0 },
+    features: features.filter(
+      (feature): feature is FeedFeature => typeof feature?.properties?.time === 'number',
+    ),
+  };
 }
 
 /** Returns the capture's features as if it had been generated at `now`. */

@@ -1,0 +1,29 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import './preview.css';
+
+import { registerRootComponent } from 'expo';
+import { useState } from 'react';
+
+import { App } from '../App';
+import { DevTools } from './panel/DevTools';
+import { PreviewFrame } from './PreviewFrame';
+import { createPreviewEnvironment, getInitialSource } from './previewEnvironment';
+import { applyTextScale } from './textScale';
+
+applyTextScale();
+
+registerRootComponent(function Preview() {
+  const [environment, setEnvironment] = useState(() =>
+    createPreviewEnvironment(getInitialSource()),
+  );
+  return (
+    <PreviewFrame>
+      <App key={environment.id} services={environment.services}>
+        <DevTools
+          environment={environment}
+          onSourceChange={(source) => setEnvironment(createPreviewEnvironment(source))}
+        />
+      </App>
+    </PreviewFrame>
+  );
+});

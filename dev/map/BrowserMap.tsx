@@ -1,0 +1,91 @@
+import { Map as MapLibreMap, type MapMouseEvent } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { useAppearance } from '@contexts/AppearanceContext';
+import { useCameraSync } from '@hooks/useCameraSync';
+import { wrapLongitude } from '@lib/geo/coordinates';
+import { type Camera, type MapLayout, MAX_ZOOM, MIN_ZOOM } from '@lib/map/camera';
+import type { MapSurfaceProps } from '@lib/map/mapSurface';
+
+import { BrowserMarker } from './BrowserMarker';
+import { createMapStyle } from './mapStyle';
+import { useIsDisplayed } from './useIsDisplayed';
+
+// MapLibre's tiles are 512 px wide, so its zoom is one less than the app's.
+const ZOOM_OFFSET = 1;
+
+/** The preview's map surface: MapLibre over bundled country outlines, with no tile server. */
+export function BrowserMap(props: MapSurfaceProps) {
+  const { layout, markers, circle, onPress } = props;
+  const { colors } = useAppearance();
+  const containerRef = useRef<HTMLDivElement>(null);
+  const isStartingMove = useRef(false);
+  const [map, setMap] = useState<MapLibreMap | null>(null);
+  const isDisplayed = useIsDisplayed(containerRef);
+
+  const reportCamera = useCameraSync(props, map !== null && isDisplayed, (camera, duration) => {
+    // `stop` and `resize` emit "moveend" for the old position.
+    isStartingMove.current = true;
+    map?.stop().resize();
+    isStartingMove.current = false;
+    map?.easeTo({ ...convertCamera(camera, layout), duration });
+  });
+
+  const handleMoveEnd = useEffectEvent((movedMap: MapLibreMap) => {
+    if (isStartingMove.current) return;
+    const { lat, lng } = movedMap.getCenter();
+    reportCamera({ lat, lon: wrapLongitude(lng), zoom: movedMap.getZoom() + ZOOM_OFFSET });
+  });
+  const handleClick = useEffectEvent(({ lngLat, originalEvent }: MapMouseEvent) => {
+    const isOnMarker = !(originalEvent.target instanceof HTMLCanvasElement);
+    if (!isOnMarker) onPress?.({ lat: lngLat.lat, lon: wrapLongitude(lngLat.lng) });
+  });
+  const mountMap = useEffectEvent((container: HTMLElement) => createMap(container, props));
+
+  useEffect(() => {
+    if (!containerRef.current) return undefined;
+    const createdMap = mountMap(containerRef.current);
+    createdMap.on('moveend', () => handleMoveEnd(createdMap));
+    createdMap.on('click', (event) => handleClick(event));
+    createdMap.once('style.load', () => setMap(createdMap));
+    return () => createdMap.remove();
+  }, []);
+
+  useEffect(() => {
+    map?.setStyle(createMapStyle(colors, circle));
+  }, [map, colors, circle]);
+
+  return (
+    <>
+      <div ref={containerRef} style={{ position: 'absolute', inset: 0, zIndex: 0 }} />
+      {map && markers.map((marker) => <BrowserMarker key={marker.key} map={map} marker={marker} />)}
+    </>
+  );
+}
+
+function createMap(container: HTMLElement, { label, isInteractive = true }: MapSurfaceProps) {
+  const map = new MapLibreMap({
+    container,
+    style: { version: 8, sources: {}, layers: [] },
+    locale: { 'Map.Title': label },
+    minZoom: MIN_ZOOM - ZOOM_OFFSET,
+    maxZoom: MAX_ZOOM - ZOOM_OFFSET,
+    interactive: isInteractive,
+    attributionControl: false,
+    dragRotate: false,
+    maxPitch: 0,
+    // Resizing follows the `layout` prop, which ignores the empty size of a covered screen.
+    trackResize: false,
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  return map;
+}
+
+function convertCamera({ lat, lon, zoom }: Camera, { paddingTop, paddingBottom }: MapLayout) {
+  return {
+    center: { lat, lon },
+    zoom: zoom - ZOOM_OFFSET,
+    padding: { top: paddingTop, bottom: paddingBottom, left: 0, right: 0 },
+  };
+}

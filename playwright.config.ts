@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+
+import { getLaunchOptions } from './scripts/chromium';
+import { VIEWPORTS } from './test/e2e/actions';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    launchOptions: getLaunchOptions(),
+    actionTimeout: 30_000,
+    viewport: VIEWPORTS.phone,
+    locale: 'en-GB',
+    timezoneId: 'Asia/Tokyo',
+  },
+});
