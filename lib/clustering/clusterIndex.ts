@@ -1,4 +1,5 @@
-import { getWorldSize } from '@lib/geo/mercator';
+import type { Viewport } from '@lib/map/camera';
+import { createViewportQuery } from './viewportFilter';
 import type { Quake } from '@lib/quake/quake';
 
 import { type Clustering, clusterQuakes } from './clusterQuakes';
@@ -9,7 +10,10 @@ export const UNCLUSTERED_LEVEL = 10;
 // A native map derives its zoom from a region, so a requested 10 can be reported as 9.999.
 const ZOOM_TOLERANCE = 0.01;
 
-export type ClusterIndex = ProjectedQuakes & { getClustering(level: number): Clustering };
+export type ClusterIndex = ProjectedQuakes & {
+  getClustering(level: number): Clustering;
+  getBucketsInViewport(viewport: Viewport): number[][];
+};
 
 export function getZoomLevel(zoom: number): number {
   return Math.max(0, Math.floor(zoom + ZOOM_TOLERANCE));
@@ -21,9 +25,9 @@ export function createClusterIndex(quakes: readonly Quake[]): ClusterIndex {
   const clusteringByLevel: Clustering[] = [];
 
   function getClustering(level: number): Clustering {
-    clusteringByLevel[level] ??= clusterQuakes(projected, CLUSTER_RADIUS_PX / getWorldSize(level));
+    clusteringByLevel[level] ??= clusterQuakes(projected, level, CLUSTER_RADIUS_PX);
     return clusteringByLevel[level];
   }
 
-  return { ...projected, getClustering };
+  return { ...projected, getClustering, getBucketsInViewport: createViewportQuery(projected) };
 }

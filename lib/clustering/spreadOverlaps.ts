@@ -1,5 +1,12 @@
 import type { LatLon } from '@lib/geo/coordinates';
-import { getWorldSize, unprojectX, unprojectY } from '@lib/geo/mercator';
+import {
+  getWorldSize,
+  projectLatitude,
+  projectLongitude,
+  unprojectX,
+  unprojectY,
+} from '@lib/geo/mercator';
+import { MAX_ZOOM } from '@lib/map/camera';
 import type { Quake } from '@lib/quake/quake';
 
 import { clusterQuakes } from './clusterQuakes';
@@ -8,8 +15,6 @@ import { projectQuakes } from './projectQuakes';
 /** From this level on, every overlap is spread. A tap on a group zooms no further. */
 export const FULL_SPREAD_LEVEL = 15;
 const OVERLAP_RADIUS_PX = 32;
-// About 20 m at the equator.
-const SAME_COORDINATE_RADIUS = 5e-7;
 const RING_SPACING_PX = 52;
 const SLOTS_IN_FIRST_RING = 6;
 
@@ -19,10 +24,8 @@ const SLOTS_IN_FIRST_RING = 6;
  */
 export function spreadOverlaps(quakes: readonly Quake[], level: number): LatLon[] {
   const worldSize = getWorldSize(level);
-  const radius =
-    level >= FULL_SPREAD_LEVEL ? OVERLAP_RADIUS_PX / worldSize : SAME_COORDINATE_RADIUS;
-  const projected = projectQuakes(quakes);
-  const { seedByEvent } = clusterQuakes(projected, radius);
+  const seedByEvent =
+    level >= FULL_SPREAD_LEVEL ? groupByOverlap(quakes, level) : groupByCoordinate(quakes);
   const usedSlotsBySeed = new Int32Array(quakes.length);
 
   return quakes.map((quake, index) => {
@@ -30,9 +33,25 @@ export function spreadOverlaps(quakes: readonly Quake[], level: number): LatLon[
     if (seed === index) return quake;
     const offset = getSlotOffset(usedSlotsBySeed[seed]++);
     return {
-      lat: unprojectY(projected.ys[seed] + offset.y / worldSize),
-      lon: unprojectX(projected.xs[seed] + offset.x / worldSize),
+      lat: unprojectY(projectLatitude(quakes[seed].lat) + offset.y / worldSize),
+      lon: unprojectX(projectLongitude(quakes[seed].lon) + offset.x / worldSize),
     };
+  });
+}
+
+function groupByOverlap(quakes: readonly Quake[], level: number): Int32Array {
+  return clusterQuakes(projectQuakes(quakes), Math.min(level, MAX_ZOOM), OVERLAP_RADIUS_PX)
+    .seedByEvent;
+}
+
+/** Returns, for each event, the index of the first event that has the same coordinate. */
+function groupByCoordinate(quakes: readonly Quake[]): number[] {
+  const indexesByLat = new Map<number, number[]>();
+  return quakes.map(({ lat, lon }, index) => {
+    const indexes = indexesByLat.get(lat) ?? [];
+    indexes.push(index);
+    indexesByLat.set(lat, indexes);
+    return indexes.find((otherIndex) => quakes[otherIndex].lon === lon) ?? index;
   });
 }
 

@@ -1,10 +1,11 @@
 import type { LatLon } from '@lib/geo/coordinates';
-import { getWorldSize, getWrappedDistanceX } from '@lib/geo/mercator';
-import { type Camera, getViewport, type MapLayout, type Viewport } from '@lib/map/camera';
-import { compareStrongestFirst } from '@lib/quake/ordering';
+import { getWorldSize } from '@lib/geo/mercator';
+import { type Camera, getViewport, type MapLayout } from '@lib/map/camera';
 import type { Quake } from '@lib/quake/quake';
 
 import { type ClusterIndex, getZoomLevel, UNCLUSTERED_LEVEL } from './clusterIndex';
+import { sortIndexesByStrength } from './clusterQuakes';
+import { expandViewport, filterByViewport } from './viewportFilter';
 import { spreadOverlaps } from './spreadOverlaps';
 
 export const MAX_MARKERS = 300;
@@ -30,22 +31,21 @@ export function getVisibleClusters(
   const level = getZoomLevel(camera.zoom);
   const viewport = getViewport(camera, layout);
   const overscanViewport = expandViewport(viewport, OVERSCAN_PX / getWorldSize(camera.zoom));
-  const isInOverscan = createViewportPredicate(index, overscanViewport);
 
   if (level < UNCLUSTERED_LEVEL) {
     const { seeds, countBySeed } = index.getClustering(level);
-    const clusters = seeds
-      .filter(isInOverscan)
-      .map((seed) => createCluster(index, seed, countBySeed[seed], index.quakes[seed]));
+    const [visibleSeeds] = filterByViewport(index, [seeds], overscanViewport);
+    const clusters = visibleSeeds.map((seed) =>
+      createCluster(index, seed, countBySeed[seed], index.quakes[seed]),
+    );
     return { clusters, truncatedFrom: null };
   }
 
-  const overscanBuckets = index.magnitudeBuckets.map((bucket) => bucket.filter(isInOverscan));
-  const isInView = createViewportPredicate(index, viewport);
-  const buckets =
-    countEvents(overscanBuckets) <= MAX_MARKERS
-      ? overscanBuckets
-      : overscanBuckets.map((bucket) => bucket.filter(isInView));
+  const overscanBuckets = index.getBucketsInViewport(overscanViewport);
+  const hasRoomForOverscan = countEvents(overscanBuckets) <= MAX_MARKERS;
+  const buckets = hasRoomForOverscan
+    ? overscanBuckets
+    : filterByViewport(index, overscanBuckets, viewport);
   const drawn = takeStrongest(index.quakes, buckets, MAX_MARKERS);
   if (selectedIndex >= 0 && !drawn.includes(selectedIndex)) drawn.push(selectedIndex);
 
@@ -74,18 +74,6 @@ function createCluster(
   return { lat, lon, seedIndex, strongest: index.quakes[seedIndex], count };
 }
 
-function expandViewport({ centerX, halfWidth, top, bottom }: Viewport, margin: number): Viewport {
-  return { centerX, halfWidth: halfWidth + margin, top: top - margin, bottom: bottom + margin };
-}
-
-function createViewportPredicate({ xs, ys }: ClusterIndex, viewport: Viewport) {
-  const { centerX, halfWidth, top, bottom } = viewport;
-  return (eventIndex: number): boolean => {
-    const y = ys[eventIndex];
-    return y >= top && y <= bottom && getWrappedDistanceX(xs[eventIndex], centerX) <= halfWidth;
-  };
-}
-
 function countEvents(buckets: number[][]): number {
   return buckets.reduce((count, bucket) => count + bucket.length, 0);
 }
@@ -94,7 +82,7 @@ function takeStrongest(quakes: readonly Quake[], buckets: number[][], limit: num
   const eventIndexes: number[] = [];
   for (const bucket of buckets) {
     if (eventIndexes.length === limit) break;
-    bucket.sort((first, second) => compareStrongestFirst(quakes[first], quakes[second]));
+    sortIndexesByStrength(bucket, quakes);
     eventIndexes.push(...bucket.slice(0, limit - eventIndexes.length));
   }
   return eventIndexes;

@@ -20,8 +20,14 @@ export function mergeDuplicates(quakes: Quake[]): Quake[] {
 }
 
 function hasRepeatedId(quakes: Quake[]): boolean {
-  const allIds = quakes.flatMap((quake) => quake.ids);
-  return new Set(allIds).size < allIds.length;
+  const uniqueIds = new Set<string>();
+  let idCount = 0;
+  for (let quakeIndex = 0; quakeIndex < quakes.length; quakeIndex++) {
+    const { ids } = quakes[quakeIndex];
+    for (let idIndex = 0; idIndex < ids.length; idIndex++) uniqueIds.add(ids[idIndex]);
+    idCount += ids.length;
+  }
+  return uniqueIds.size < idCount;
 }
 
 /** Merges every record linked to `quake` through shared ids, and removes them from the map. */

@@ -2,6 +2,7 @@ import { wrapLongitude } from '@lib/geo/coordinates';
 import { IMPACT_LEVELS, type ImpactLevel, type Quake } from '@lib/quake/quake';
 
 // Fields are checked by hand: a schema library would cost more than JSON.parse of the whole feed.
+// The usual value of a field is tested inline, because a call is expensive without a JIT.
 
 /** Any JSON value fits this shape, because reading a property of a primitive yields undefined. */
 export type UncheckedFeature = {
@@ -23,7 +24,7 @@ export function parseFeature(feature: UncheckedFeature): Quake | null {
   const coordinates = feature?.geometry?.coordinates;
   if (typeof id !== 'string' || id === '' || !fields || !Array.isArray(coordinates)) return null;
 
-  const { time, updated, magType, place, type, title, url } = fields;
+  const { time, updated, magType, place, status, type, title, url, felt, mmi, alert } = fields;
   const lon: unknown = coordinates[0];
   const lat: unknown = coordinates[1];
   if (!isTimestamp(time) || typeof lon !== 'number' || typeof lat !== 'number') return null;
@@ -41,14 +42,14 @@ export function parseFeature(feature: UncheckedFeature): Quake | null {
     lat: lat || 0,
     depthKm: parseNumber(coordinates[2]),
     sig: parseNumber(fields.sig) ?? 0,
-    status: parseStatus(fields.status),
+    status: status === 'reviewed' || status === 'automatic' ? status : parseStatus(status),
     type: typeof type === 'string' && type !== '' ? type : 'earthquake',
     title: typeof title === 'string' ? title : '',
     reportUrl: typeof url === 'string' ? url : '',
     tsunami: fields.tsunami === 1 ? 1 : 0,
-    felt: parseNumber(fields.felt),
-    mmi: parseNumber(fields.mmi),
-    alert: parseImpactLevel(fields.alert),
+    felt: felt === null ? null : parseNumber(felt),
+    mmi: mmi === null ? null : parseNumber(mmi),
+    alert: typeof alert === 'string' ? parseImpactLevel(alert) : null,
   };
 }
 
@@ -66,13 +67,10 @@ function parseIds(id: string, idList: unknown): string[] {
 }
 
 function parseStatus(value: unknown): Quake['status'] {
-  if (value === 'reviewed' || value === 'automatic') return value;
   const status = typeof value === 'string' ? value.toLowerCase() : '';
   return status === 'reviewed' || status === 'deleted' ? status : 'automatic';
 }
 
-function parseImpactLevel(value: unknown): ImpactLevel | null {
-  if (typeof value !== 'string') return null;
-  const levels: readonly string[] = IMPACT_LEVELS;
-  return IMPACT_LEVELS[levels.indexOf(value.toLowerCase())] ?? null;
+function parseImpactLevel(text: string): ImpactLevel | null {
+  return IMPACT_LEVELS.find((level) => level === text.toLowerCase()) ?? null;
 }

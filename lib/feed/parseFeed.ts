@@ -33,10 +33,10 @@ export function parseFeed(text: string): FeedResult<ParsedFeed> {
     return { ok: false, failure: { kind: 'too-large' } };
   }
 
-  const records = collection.features.map(parseFeature).filter((quake) => quake !== null);
-  const quakes = mergeDuplicates(records)
-    .filter((quake) => quake.status !== 'deleted')
-    .sort(compareNewestFirst);
+  const records = collection.features
+    .map(parseFeature)
+    .filter((quake): quake is Quake => quake !== null && quake.status !== 'deleted');
+  const quakes = mergeDuplicates(records).sort(compareNewestFirst);
   const generated = collection.metadata?.generated;
   return { ok: true, value: { generatedAt: isTimestamp(generated) ? generated : null, quakes } };
 }

@@ -4,6 +4,8 @@ import { RADIANS_PER_DEGREE, wrapLongitude } from './coordinates';
 
 // Web Mercator in world units: x and y run from 0 at the north-west corner to 1 at the south-east.
 
+const { log, PI, sin } = Math;
+
 const TILE_SIZE = 256;
 export const MAX_LATITUDE = 85.05;
 
@@ -12,8 +14,8 @@ export function projectLongitude(lon: number): number {
 }
 
 export function projectLatitude(lat: number): number {
-  const sine = Math.sin(clampNumber(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE);
-  return 0.5 - Math.atanh(sine) / (2 * Math.PI);
+  const sine = sin(clampNumber(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE);
+  return 0.5 - log((1 + sine) / (1 - sine)) / (4 * PI);
 }
 
 export function unprojectX(x: number): number {
@@ -21,7 +23,7 @@ export function unprojectX(x: number): number {
 }
 
 export function unprojectY(y: number): number {
-  return Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE;
+  return Math.atan(Math.sinh((0.5 - y) * 2 * PI)) / RADIANS_PER_DEGREE;
 }
 
 /** Returns the width of the world in points. */

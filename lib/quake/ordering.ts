@@ -1,15 +1,18 @@
 import type { Quake } from './quake';
 
-// Both comparators are total orders, so no result depends on the order of the input.
+// The exported comparators are total orders, so no result depends on the order of the input.
 
 export function compareNewestFirst(first: Quake, second: Quake): number {
-  if (first.time !== second.time) return second.time - first.time;
+  return second.time - first.time || compareIds(first, second);
+}
+
+function compareIds(first: Quake, second: Quake): number {
   if (first.id === second.id) return 0;
   return first.id < second.id ? -1 : 1;
 }
 
 export function compareStrongestFirst(first: Quake, second: Quake): number {
-  if (first.mag === second.mag) return compareNewestFirst(first, second);
+  if (first.mag === second.mag) return second.time - first.time || compareIds(first, second);
   return (second.mag ?? -Infinity) < (first.mag ?? -Infinity) ? -1 : 1;
 }
 

@@ -54,9 +54,11 @@ export function encodeQuakes(quakes: readonly Quake[]): string {
   const rows = quakes.map((quake) => {
     const { id, ids, place, magType, status, type, tsunami, alert, felt, mmi } = quake;
     const template = { magType, status, type, tsunami, alert };
+    // `magType.length` keeps the key unambiguous whatever the two free-text fields contain.
+    const templateKey = `${status},${tsunami},${alert},${magType.length},${magType}${type}`;
     const row: Row = [
       id,
-      templates.getIndex(JSON.stringify(template), template),
+      templates.getIndex(templateKey, template),
       quake.mag,
       place,
       quake.time,
