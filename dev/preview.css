@@ -15,3 +15,12 @@
 button.preview-marker {
   cursor: pointer;
 }
+
+/*
+ * A phone keeps the layout of a covered screen. The web navigator sets `display: none` instead,
+ * under which FlashList measures every row as 0 px high and mounts them all.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -5,6 +5,8 @@ import { IconButton } from '@components/ui/IconButton';
 import { Page, PageContent } from '@components/ui/Page';
 import { PageHeader } from '@components/ui/PageHeader';
 import { AppText } from '@components/ui/AppText';
+import { ButtonRow } from '@components/ui/ButtonRow';
+import { useAppearance } from '@contexts/AppearanceContext';
 import type { RouteParams } from '@lib/routes';
 
 import { EpicenterMap } from './quakeDetail/EpicenterMap';
@@ -14,9 +16,11 @@ import { NearbyActivityCard } from './quakeDetail/NearbyActivityCard';
 import { useQuakeDetail } from './quakeDetail/useQuakeDetail';
 
 export function QuakeDetailScreen({ route }: NativeStackScreenProps<RouteParams, 'QuakeDetail'>) {
-  const { quake, isMissingFromFeed, facts, shareQuake, openReport, showOnMap } = useQuakeDetail(
+  const { quake, isMissingFromFeed, facts, actions, shareQuake } = useQuakeDetail(
     route.params.quakeId,
   );
+  // With large text, a pinned bar of three buttons would take half of a small screen.
+  const { isLargeText } = useAppearance();
   return (
     <Page testID="quake-detail">
       <PageHeader title="Event" dismissButton="back">
@@ -25,6 +29,7 @@ export function QuakeDetailScreen({ route }: NativeStackScreenProps<RouteParams,
       <PageContent>
         <EpicenterMap quake={quake} />
         <HeroCard quake={quake} isMissingFromFeed={isMissingFromFeed} />
+        {isLargeText && <ButtonRow actions={actions} />}
         <FactCard title="Shaking and impact" facts={facts.impact} />
         <FactCard title="When and where" facts={facts.origin} />
         <NearbyActivityCard quake={quake} />
@@ -33,18 +38,7 @@ export function QuakeDetailScreen({ route }: NativeStackScreenProps<RouteParams,
           Source: U.S. Geological Survey. Past event, not a warning.
         </AppText>
       </PageContent>
-      <ActionBar
-        actions={[
-          showOnMap && { label: 'Show on map', icon: 'map', onPress: showOnMap },
-          { label: 'Share', icon: 'share', onPress: shareQuake },
-          {
-            label: 'Open official report',
-            icon: 'open-in-new',
-            variant: 'primary',
-            onPress: openReport,
-          },
-        ]}
-      />
+      {!isLargeText && <ActionBar actions={actions} />}
     </Page>
   );
 }

@@ -5,13 +5,21 @@ import { useAnnouncement } from '@hooks/messages';
 import { RADII, SPACING } from '@lib/brand/metrics';
 
 import { AppText } from './AppText';
-import { type ButtonAction, ButtonRow } from './ButtonRow';
+import { AppButton } from './AppButton';
+import type { ButtonAction } from './ButtonRow';
+import { IconButton } from './IconButton';
 import { Icon, type IconName } from './Icon';
 import { getFloatingStyle } from './surfaceStyles';
 
-type Props = { icon: IconName; title: string; detail?: string; actions?: ButtonAction[] };
+type Props = {
+  icon: IconName;
+  title: string;
+  detail?: string;
+  action?: ButtonAction;
+  onDismiss?: () => void;
+};
 
-export function Banner({ icon, title, detail, actions }: Props) {
+export function Banner({ icon, title, detail, action, onDismiss }: Props) {
   const styles = useStyles();
   useAnnouncement(detail ? `${title}. ${detail}` : title);
   return (
@@ -27,7 +35,12 @@ export function Banner({ icon, title, detail, actions }: Props) {
           )}
         </View>
       </View>
-      {actions && <ButtonRow actions={actions} />}
+      {action && (
+        <View style={styles.actions}>
+          <AppButton {...action} style={styles.action} />
+          {onDismiss && <IconButton label="Dismiss" icon="close" onPress={onDismiss} />}
+        </View>
+      )}
     </View>
   );
 }
@@ -41,4 +54,6 @@ const useStyles = createStylesHook((colors) => ({
   },
   message: { flexDirection: 'row', gap: SPACING.sm },
   texts: { flex: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  action: { flex: 1 },
 }));

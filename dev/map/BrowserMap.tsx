@@ -9,7 +9,6 @@ import type { MapSurfaceProps } from '@lib/map/mapSurface';
 
 import { BrowserMarker } from './BrowserMarker';
 import { createMapStyle } from './mapStyle';
-import { useIsDisplayed } from './useIsDisplayed';
 
 // MapLibre's tiles are 512 px wide, so its zoom is one less than the app's.
 const ZOOM_OFFSET = 1;
@@ -21,9 +20,8 @@ export function BrowserMap(props: MapSurfaceProps) {
   const containerRef = useRef<HTMLDivElement>(null);
   const isStartingMove = useRef(false);
   const [map, setMap] = useState<MapLibreMap | null>(null);
-  const isDisplayed = useIsDisplayed(containerRef);
 
-  const reportCamera = useCameraSync(props, map !== null && isDisplayed, (camera, duration) => {
+  const reportCamera = useCameraSync(props, map !== null, (camera, duration) => {
     // `stop` and `resize` emit "moveend" for the old position.
     isStartingMove.current = true;
     map?.stop().resize();
@@ -74,7 +72,7 @@ function createMap(container: HTMLElement, { label, isInteractive = true }: MapS
     attributionControl: false,
     dragRotate: false,
     maxPitch: 0,
-    // Resizing follows the `layout` prop, which ignores the empty size of a covered screen.
+    // The `layout` prop drives resizing, together with the padding and the camera.
     trackResize: false,
   });
   map.touchZoomRotate.disableRotation();

@@ -5,8 +5,8 @@ import { reportRejection } from '@hooks/messages';
 import type { LocationFailure } from '@lib/services';
 
 const FAILURE_DETAILS: Record<LocationFailure, string> = {
-  denied: 'Faultlight doesn’t have permission to use it.',
-  'services-off': 'Location services are turned off on this device.',
+  denied: 'Faultlight has no location permission.',
+  'services-off': 'Location services are off on this device.',
   timeout: 'No position was found within 15 seconds.',
   unavailable: 'This device couldn’t find its position.',
 };
@@ -27,10 +27,8 @@ export function LocationBanner() {
       icon="location-off"
       title="Location off — showing world"
       detail={FAILURE_DETAILS[failure]}
-      actions={[
-        { label: 'Open system settings', onPress: openSettings },
-        { label: 'Dismiss', onPress: dismissFailure },
-      ]}
+      action={{ label: 'Open settings', onPress: openSettings }}
+      onDismiss={dismissFailure}
     />
   );
 }

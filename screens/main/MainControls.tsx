@@ -14,14 +14,16 @@ import type { Scope } from '@lib/storage/schemas';
 
 import { ScopeSwitch } from './ScopeSwitch';
 
-export function MainControls({ scope }: { scope: Scope }) {
+export function MainControls({ scope, isSingleRow }: { scope: Scope; isSingleRow?: boolean }) {
   const styles = useStyles();
   const navigation = useStackNavigation();
   const filterText = formatFilter(useSettings());
   return (
-    <View style={styles.controls}>
-      <ScopeSwitch scope={scope} />
-      <View style={styles.secondRow}>
+    <View style={[styles.controls, isSingleRow && styles.singleRow]}>
+      <View style={isSingleRow && styles.inlineSwitch}>
+        <ScopeSwitch scope={scope} />
+      </View>
+      <View style={styles.buttons}>
         <TouchTarget
           testID="filter-chip"
           label={`Filters: ${filterText}`}
@@ -44,9 +46,12 @@ export function MainControls({ scope }: { scope: Scope }) {
 
 const useStyles = createStylesHook((colors) => ({
   controls: { gap: SPACING.sm, pointerEvents: 'box-none' },
-  secondRow: {
+  singleRow: { flexDirection: 'row' },
+  inlineSwitch: { width: 310 },
+  buttons: {
+    flexGrow: 1,
     flexDirection: 'row',
-    alignItems: 'flex-start',
+    alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.sm,
     pointerEvents: 'box-none',

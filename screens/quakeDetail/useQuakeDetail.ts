@@ -1,3 +1,4 @@
+import type { ButtonAction } from '@components/ui/ButtonRow';
 import { useSelection } from '@contexts/SelectionContext';
 import { useServices } from '@contexts/ServicesContext';
 import { reportRejection } from '@hooks/messages';
@@ -23,17 +24,18 @@ export function useQuakeDetail(quakeId: string) {
     navigation.popTo('Main');
   };
 
-  return {
-    quake,
-    isMissingFromFeed,
-    facts,
-    showOnMap: MapSurface ? showOnMap : null,
-    shareQuake: () =>
-      reportRejection(
-        sharing.shareText(formatShareText(quake, units)),
-        'Couldn’t open the share sheet.',
-      ),
-    openReport: () =>
-      reportRejection(links.openUrl(getReportUrl(quake)), 'Couldn’t open a browser.'),
-  };
+  const shareQuake = () =>
+    reportRejection(
+      sharing.shareText(formatShareText(quake, units)),
+      'Couldn’t open the share sheet.',
+    );
+  const openReport = () =>
+    reportRejection(links.openUrl(getReportUrl(quake)), 'Couldn’t open a browser.');
+
+  const actions: (ButtonAction | null)[] = [
+    MapSurface && { label: 'Show on map', icon: 'map', onPress: showOnMap },
+    { label: 'Share', icon: 'share', onPress: shareQuake },
+    { label: 'Open official report', icon: 'open-in-new', variant: 'primary', onPress: openReport },
+  ];
+  return { quake, isMissingFromFeed, facts, actions, shareQuake };
 }

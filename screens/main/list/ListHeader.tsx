@@ -28,6 +28,7 @@ export function ListHeader({ results, children }: PropsWithChildren<{ results: S
   const { snapshot, failure, isFetching } = useFeed();
   const { startRefresh } = useManualRefresh();
   const formatTime = useClockTimeFormatter();
+  const { isLargeText } = useAppearance();
   const hasRoomForOptions = useHasRoomForOptions();
   const offlineText =
     snapshot && failure && `Offline — showing data from ${formatTime(snapshot.fetchedAt)}`;
@@ -43,9 +44,11 @@ export function ListHeader({ results, children }: PropsWithChildren<{ results: S
     <View>
       <View style={styles.header}>
         <View style={styles.headerTexts}>
-          <AppText variant="heading" role="heading">
-            {getTitle(results)}
-          </AppText>
+          {!isLargeText && (
+            <AppText variant="heading" role="heading" numberOfLines={2}>
+              {getListTitle(results)}
+            </AppText>
+          )}
           <AppText variant="caption" tone="muted">
             {getStatusText()}
           </AppText>
@@ -64,7 +67,7 @@ export function ListHeader({ results, children }: PropsWithChildren<{ results: S
   );
 }
 
-function getTitle({ area, scope, isStrongestFirst }: ScopeResults): string {
+export function getListTitle({ area, scope, isStrongestFirst }: ScopeResults): string {
   if (area) return area.name;
   if (isStrongestFirst) return 'Strongest';
   return scope === 'near' ? 'Nearest' : 'Latest';

@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 
 import { AppText } from '@components/ui/AppText';
+import { useAppearance } from '@contexts/AppearanceContext';
 import { useFeed } from '@contexts/FeedContext';
 
 import { SummaryCard } from '../summary/SummaryCard';
 import type { ScopeResults } from '../useScopeResults';
-import { useHasRoomForOptions } from './ListHeader';
+import { getListTitle, useHasRoomForOptions } from './ListHeader';
 import { ListOptions } from './ListOptions';
 import { useListStyles } from './styles';
 import { useLocalActivity } from './useLocalActivity';
@@ -14,12 +15,22 @@ import { useLocalActivity } from './useLocalActivity';
 export function ListIntro({ results }: { results: ScopeResults }) {
   const styles = useListStyles();
   const { snapshot } = useFeed();
+  const { isLargeText } = useAppearance();
   const hasRoomForOptions = useHasRoomForOptions();
   const { recentQuake, explanation } = useLocalActivity(results);
   const { quakes, position, isLoading } = results;
   return (
     <>
-      {!hasRoomForOptions && <ListOptions results={results} />}
+      {!hasRoomForOptions && (
+        <View style={styles.item}>
+          {isLargeText && (
+            <AppText variant="heading" role="heading">
+              {getListTitle(results)}
+            </AppText>
+          )}
+          <ListOptions results={results} />
+        </View>
+      )}
       {snapshot && !isLoading && quakes.length > 0 && (
         <View style={styles.item}>
           <SummaryCard

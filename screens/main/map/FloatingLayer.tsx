@@ -3,6 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '@components/ui/Banner';
+import { useAppearance } from '@contexts/AppearanceContext';
+import { getControlsVariant } from './useMapLayout';
 import { usePosition } from '@contexts/PositionContext';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@lib/brand/metrics';
 import { MAX_MARKERS } from '@lib/clustering/visibleClusters';
@@ -14,9 +16,9 @@ import { LocationBanner } from '../LocationBanner';
 import { MainControls } from '../MainControls';
 import { SHEET_STOPS, type SheetState } from '../useSheetState';
 
-const MAX_CARD_WIDTH = 440;
-const MIN_HEIGHT_FOR_BANNER = 180;
-const MIN_HEIGHT_FOR_BUTTONS = MIN_TOUCH_SIZE + 2 * SPACING.sm;
+const MAX_BANNER_WIDTH = 420;
+const LOCATION_BANNER_HEIGHT = { regular: 124, largeText: 290 };
+const BUTTONS_HEIGHT = MIN_TOUCH_SIZE + 2 * SPACING.sm;
 
 type Props = PropsWithChildren<{
   scope: Scope;
@@ -29,10 +31,13 @@ type Props = PropsWithChildren<{
 export function FloatingLayer({ scope, layout, sheet, truncatedFrom, children }: Props) {
   const { top, left, right } = useSafeAreaInsets();
   const { failure } = usePosition();
-  const freeHeight = getUncoveredHeight(layout);
+  const { isLargeText } = useAppearance();
+  const isSingleRow = getControlsVariant(layout.width, isLargeText) === 'singleRow';
+  const bannerHeight = LOCATION_BANNER_HEIGHT[isLargeText ? 'largeText' : 'regular'];
+  const freeHeight = getUncoveredHeight(layout) - (failure ? bannerHeight : 0);
 
   const lowerSheetIfNeeded = useEffectEvent(() => {
-    if (freeHeight < MIN_HEIGHT_FOR_BANNER) sheet?.setStopIndex(SHEET_STOPS.peek);
+    if (freeHeight < 0) sheet?.setStopIndex(SHEET_STOPS.peek);
   });
   useEffect(() => {
     if (failure) lowerSheetIfNeeded();
@@ -43,7 +48,7 @@ export function FloatingLayer({ scope, layout, sheet, truncatedFrom, children }:
       style={[styles.layer, { top, right, left: sheet ? left : 0, bottom: layout.paddingBottom }]}
     >
       <View style={styles.cards}>
-        <MainControls scope={scope} />
+        <MainControls scope={scope} isSingleRow={isSingleRow} />
         {(failure !== null || truncatedFrom !== null) && (
           <ScrollView
             tabIndex={0}
@@ -61,7 +66,7 @@ export function FloatingLayer({ scope, layout, sheet, truncatedFrom, children }:
           </ScrollView>
         )}
       </View>
-      {freeHeight >= MIN_HEIGHT_FOR_BUTTONS && children}
+      {freeHeight >= BUTTONS_HEIGHT && children}
     </View>
   );
 }
@@ -75,7 +80,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  cards: { flexShrink: 1, gap: SPACING.sm, maxWidth: MAX_CARD_WIDTH, pointerEvents: 'box-none' },
-  banners: { flexGrow: 0, borderRadius: RADII.row },
+  cards: { flexShrink: 1, gap: SPACING.sm, pointerEvents: 'box-none' },
+  banners: { flexGrow: 0, maxWidth: MAX_BANNER_WIDTH, borderRadius: RADII.row },
   bannerList: { gap: SPACING.sm },
 });
