@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -12,7 +13,6 @@ import { QueryProvider } from '@contexts/QueryProvider';
 import { SelectionProvider } from '@contexts/SelectionContext';
 import { ServicesContext } from '@contexts/ServicesContext';
 import type { Services } from '@lib/services';
-import type { PropsWithChildren } from 'react';
 
 import { RootStack } from './RootStack';
 

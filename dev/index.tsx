@@ -6,8 +6,8 @@ import { useState } from 'react';
 
 import { App } from '../App';
 import { DevTools } from './panel/DevTools';
-import { PreviewFrame } from './PreviewFrame';
 import { createPreviewEnvironment, getInitialSource } from './previewEnvironment';
+import { PreviewFrame } from './PreviewFrame';
 import { applyTextScale } from './textScale';
 
 applyTextScale();

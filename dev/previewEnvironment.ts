@@ -1,17 +1,17 @@
 import type { FeedSource } from '@lib/feed/types';
 import type { Services } from '@lib/services';
 
+import { browserLinks, browserSharing, previewClock } from './browserServices';
 import { deviceLocation } from '../adapters/deviceLocation';
 import { createUsgsClient } from '../adapters/usgsClient';
-import { createFakeFeed, type FakeFeed } from '../test/fakes/fakeFeed';
-import { createFakeNotices, type FakeNotices } from '../test/fakes/fakeNotices';
-import { type Capture, shiftCapture } from '../test/fakes/features';
-import { browserLinks, browserSharing, previewClock } from './browserServices';
 import { BrowserMap } from './map/BrowserMap';
 import { clearNamespace, createNamespacedStorage } from './previewStorage';
 import { simulation } from './simulation';
 import { TEXT_SCALE } from './textScale';
 import { getUrlParameter } from './urlParameters';
+import { createFakeFeed, type FakeFeed } from '../test/fakes/fakeFeed';
+import { createFakeNotices, type FakeNotices } from '../test/fakes/fakeNotices';
+import { type Capture, shiftCapture } from '../test/fakes/features';
 
 // The package's `exports` map hides its data files.
 const SAMPLE_CAPTURE: Capture = require('../node_modules/vega-datasets/data/earthquakes.json');

@@ -8,7 +8,7 @@ export function useMeasuredSize() {
   const [size, setSize] = useState<Size | null>(null);
   const handleLayout = useCallback((event: LayoutChangeEvent) => {
     const { width, height } = event.nativeEvent.layout;
-    
+
     if (width === 0 || height === 0) return;
     setSize((previous) =>
       previous?.width === width && previous.height === height ? previous : { width, height },

@@ -1,11 +1,11 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import { ActionBar } from '@components/ui/ActionBar';
+import { AppText } from '@components/ui/AppText';
+import { ButtonRow } from '@components/ui/ButtonRow';
 import { IconButton } from '@components/ui/IconButton';
 import { Page, PageContent } from '@components/ui/Page';
 import { PageHeader } from '@components/ui/PageHeader';
-import { AppText } from '@components/ui/AppText';
-import { ButtonRow } from '@components/ui/ButtonRow';
 import { useAppearance } from '@contexts/AppearanceContext';
 import type { RouteParams } from '@lib/routes';
 

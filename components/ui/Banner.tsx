@@ -4,11 +4,11 @@ import { createStylesHook } from '@hooks/createStylesHook';
 import { useAnnouncement } from '@hooks/messages';
 import { RADII, SPACING } from '@lib/brand/metrics';
 
-import { AppText } from './AppText';
 import { AppButton } from './AppButton';
+import { AppText } from './AppText';
 import type { ButtonAction } from './ButtonRow';
-import { IconButton } from './IconButton';
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { getFloatingStyle } from './surfaceStyles';
 
 type Props = {

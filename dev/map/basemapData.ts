@@ -6,8 +6,8 @@ import { wrapLongitude } from '@lib/geo/coordinates';
 
 type Atlas = Topology<Record<string, GeometryCollection<{ name: string }>>>;
 
-const WORLD_ATLAS: Atlas = require('world-atlas/countries-50m.json');
 const US_ATLAS: Atlas = require('us-atlas/states-10m.json');
+const WORLD_ATLAS: Atlas = require('world-atlas/countries-50m.json');
 
 /** Returns a blob URL of the GeoJSON, so that each map parses it in a worker. */
 export function createBasemapUrl(): string {

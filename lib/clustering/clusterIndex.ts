@@ -1,9 +1,9 @@
 import type { Viewport } from '@lib/map/camera';
-import { createViewportQuery } from './viewportFilter';
 import type { Quake } from '@lib/quake/quake';
 
 import { type Clustering, clusterQuakes } from './clusterQuakes';
 import { type ProjectedQuakes, projectQuakes } from './projectQuakes';
+import { createViewportQuery } from './viewportFilter';
 
 export const CLUSTER_RADIUS_PX = 60;
 export const UNCLUSTERED_LEVEL = 10;

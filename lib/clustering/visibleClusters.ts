@@ -5,8 +5,8 @@ import type { Quake } from '@lib/quake/quake';
 
 import { type ClusterIndex, getZoomLevel, UNCLUSTERED_LEVEL } from './clusterIndex';
 import { sortIndexesByStrength } from './clusterQuakes';
-import { expandViewport, filterByViewport } from './viewportFilter';
 import { spreadOverlaps } from './spreadOverlaps';
+import { expandViewport, filterByViewport } from './viewportFilter';
 
 export const MAX_MARKERS = 300;
 // Markers this far outside the view are mounted too, so that a short pan reveals no gap.

@@ -3,7 +3,6 @@ import type { Quake } from '@lib/quake/quake';
 import type { Units } from '@lib/storage/schemas';
 
 import { formatRelativeTime } from './dateTime';
-
 import { BAND_LABELS } from './labels';
 import { formatDepth, formatEventType, formatMagnitude, formatPlace, joinParts } from './quakeText';
 

@@ -1,10 +1,10 @@
 import { formatDistance } from '@lib/format/distance';
 import { formatCount, formatInteger } from '@lib/format/numbers';
 import { joinParts } from '@lib/format/quakeText';
-import type { Units } from '@lib/storage/schemas';
 import { isInCircle } from '@lib/geo/sphere';
 import { hasCommonId } from '@lib/quake/identity';
 import type { Quake } from '@lib/quake/quake';
+import type { Units } from '@lib/storage/schemas';
 
 import { findStrongestMeasured } from './feedSummary';
 

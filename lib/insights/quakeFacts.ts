@@ -2,9 +2,9 @@ import { formatLocalDateTime, formatUtcDateTime } from '@lib/format/dateTime';
 import { convertDistance, formatDistance, formatOffset } from '@lib/format/distance';
 import { formatDecimal, formatInteger } from '@lib/format/numbers';
 import { formatMagnitude, joinParts } from '@lib/format/quakeText';
-import type { Quake } from '@lib/quake/quake';
 import type { LatLon } from '@lib/geo/coordinates';
 import { isInCircle } from '@lib/geo/sphere';
+import type { Quake } from '@lib/quake/quake';
 import type { Units, WatchArea } from '@lib/storage/schemas';
 import { getAreaCircle } from '@lib/watch/watchArea';
 

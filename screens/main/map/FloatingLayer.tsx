@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '@components/ui/Banner';
 import { useAppearance } from '@contexts/AppearanceContext';
-import { getControlsVariant } from './useMapLayout';
 import { usePosition } from '@contexts/PositionContext';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@lib/brand/metrics';
 import { MAX_MARKERS } from '@lib/clustering/visibleClusters';
@@ -12,6 +11,7 @@ import { formatInteger } from '@lib/format/numbers';
 import { getUncoveredHeight, type MapLayout } from '@lib/map/camera';
 import type { Scope } from '@lib/storage/schemas';
 
+import { getControlsVariant } from './useMapLayout';
 import { LocationBanner } from '../LocationBanner';
 import { MainControls } from '../MainControls';
 import { SHEET_STOPS, type SheetState } from '../useSheetState';

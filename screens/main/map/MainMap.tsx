@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 
-import { createStylesHook } from '@hooks/createStylesHook';
 import { useSelection } from '@contexts/SelectionContext';
+import { createStylesHook } from '@hooks/createStylesHook';
 import { createClusterIndex } from '@lib/clustering/clusterIndex';
 import { getCircleShape } from '@lib/geo/circleShape';
 import type { MapSurface } from '@lib/map/mapSurface';
@@ -10,8 +10,8 @@ import type { MapSurface } from '@lib/map/mapSurface';
 import type { ScopeResults } from '../useScopeResults';
 import type { SelectedQuake } from '../useSelectedQuake';
 import type { SheetState } from '../useSheetState';
-import { MapButtons } from './MapButtons';
 import { FloatingLayer } from './FloatingLayer';
+import { MapButtons } from './MapButtons';
 import { useMainCamera } from './useMainCamera';
 import { useMainMarkers } from './useMainMarkers';
 import { useMapLayout } from './useMapLayout';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@components/ui/AppText';
 import { Icon } from '@components/ui/Icon';
 import { TouchTarget } from '@components/ui/TouchTarget';
+import { useAppearance } from '@contexts/AppearanceContext';
 import { useNow } from '@contexts/ClockContext';
 import { useOpenQuake } from '@hooks/useOpenQuake';
 import { useSettings } from '@hooks/useSettings';
@@ -21,7 +22,6 @@ import type { LatLon } from '@lib/geo/coordinates';
 import type { FeedSummary } from '@lib/insights/feedSummary';
 import { LOCAL_RADIUS_KM } from '@lib/insights/localActivity';
 import type { Quake } from '@lib/quake/quake';
-import { useAppearance } from '@contexts/AppearanceContext';
 
 export function RecentCell({ position, quake }: { position: LatLon; quake: Quake | null }) {
   const { units } = useSettings();
