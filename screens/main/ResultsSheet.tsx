@@ -2,6 +2,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   useBottomSheetScrollableCreator,
 } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -26,12 +27,19 @@ export function ResultsSheet({ results, selected, sheet }: Props) {
   // Without a parent of fixed height, FlashList mounts every row.
   const height = stopHeights[SHEET_STOPS.full] - SHEET_HANDLE_HEIGHT;
 
+  // Changing the `index` prop would make the library write a shared value during render.
+  const [initialStopIndex] = useState(stopIndex);
+  const sheetRef = useRef<BottomSheet>(null);
+  useEffect(() => sheetRef.current?.snapToIndex(stopIndex), [stopIndex]);
+
   return (
     <BottomSheet
-      index={stopIndex}
+      ref={sheetRef}
+      index={initialStopIndex}
       snapPoints={stopHeights}
       onChange={(index) => setStopIndex(Math.max(index, SHEET_STOPS.peek))}
       enableDynamicSizing={false}
+      overDragResistanceFactor={0}
       animateOnMount={false}
       animationConfigs={ANIMATION_CONFIG}
       // By default the sheet is one adjustable element, which hides the rows from screen readers.

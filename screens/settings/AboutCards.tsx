@@ -28,8 +28,8 @@ export function AboutCards() {
       </Card>
       <Card title="Source">
         <AppText variant="secondary" tone="muted">
-          Earthquake data courtesy of the U.S. Geological Survey and its contributing networks, from
-          earthquake.usgs.gov.
+          Earthquake data courtesy of the U.S. Geological Survey (USGS) and its contributing
+          networks.
         </AppText>
       </Card>
       <View style={styles.footer}>

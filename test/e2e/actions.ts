@@ -1,4 +1,10 @@
-import type { Page } from '@playwright/test';
+import type { BrowserContext, Page } from '@playwright/test';
+
+import { getFeedKey, MAG_FILTERS, TIMEFRAMES } from '@lib/feed/filter';
+import type { FeedSource } from '@lib/feed/types';
+
+/** Runs the real USGS client. Use it with `routeUsgsRequests`. */
+export const LIVE_URL = '/?feed=live';
 
 export const VIEWPORTS = {
   phone: { width: 390, height: 844 },
@@ -7,6 +13,19 @@ export const VIEWPORTS = {
 };
 
 export const ANCHORAGE = { latitude: 61.2181, longitude: -149.9003 };
+
+/** Answers feed requests from `source`, and aborts every other external request. */
+export async function routeUsgsRequests(context: BrowserContext, source: FeedSource) {
+  const filters = MAG_FILTERS.flatMap((magFilter) =>
+    TIMEFRAMES.map((timeframe) => ({ magFilter, timeframe })),
+  );
+  await context.route(/^https:/, async (route) => {
+    const url = route.request().url();
+    const filter = filters.find((candidate) => url.endsWith(`/${getFeedKey(candidate)}.geojson`));
+    const result = filter && (await source.fetchFeed(filter));
+    await (result?.ok ? route.fulfill({ body: result.value }) : route.abort());
+  });
+}
 
 export function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
@@ -68,4 +87,15 @@ export async function loadFeedText(page: Page, text: string) {
   const file = { name: 'feed.geojson', mimeType: 'application/json', buffer: Buffer.from(text) };
   await page.getByLabel('Load a GeoJSON file').setInputFiles(file);
   await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+/** Returns the mounted rows' event ids in display order, which differs from DOM order. */
+export function getRowIds(page: Page): Promise<string[]> {
+  return getRows(page).evaluateAll((rows) =>
+    rows
+      .sort(
+        (first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top,
+      )
+      .map((row) => String(row.dataset.testid).replace('quake-row-', '')),
+  );
 }
