@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Marker } from 'react-native-maps';
 
@@ -8,7 +9,7 @@ import { convertFromLatLng, convertToLatLng } from './region';
 // Apple Maps ignores `anchor` and centres the view by default.
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
-export function NativeMarker({ marker }: { marker: SurfaceMarker }) {
+export const NativeMarker = memo(function NativeMarker({ marker }: { marker: SurfaceMarker }) {
   const { size, view, testID, zIndex, onPress, onDragEnd } = marker;
   return (
     <Marker
@@ -26,4 +27,4 @@ export function NativeMarker({ marker }: { marker: SurfaceMarker }) {
       </View>
     </Marker>
   );
-}
+});

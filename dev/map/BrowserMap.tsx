@@ -1,5 +1,6 @@
 import { Map as MapLibreMap, type MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { createPortal } from 'react-dom';
 
 import { useAppearance } from '@contexts/AppearanceContext';
 import { useCameraSync } from '@hooks/useCameraSync';
@@ -19,12 +20,15 @@ export function BrowserMap(props: MapSurfaceProps) {
   const { colors } = useAppearance();
   const containerRef = useRef<HTMLDivElement>(null);
   const isStartingMove = useRef(false);
+  const appliedLayout = useRef(layout);
   const [map, setMap] = useState<MapLibreMap | null>(null);
 
   const reportCamera = useCameraSync(props, map !== null, (camera, duration) => {
     // `stop` and `resize` emit "moveend" for the old position.
     isStartingMove.current = true;
-    map?.stop().resize();
+    map?.stop();
+    if (appliedLayout.current !== layout) map?.resize();
+    appliedLayout.current = layout;
     isStartingMove.current = false;
     map?.easeTo({ ...convertCamera(camera, layout), duration });
   });
@@ -56,7 +60,11 @@ export function BrowserMap(props: MapSurfaceProps) {
   return (
     <>
       <div ref={containerRef} style={{ position: 'absolute', inset: 0, zIndex: 0 }} />
-      {map && markers.map((marker) => <BrowserMarker key={marker.key} map={map} marker={marker} />)}
+      {map &&
+        createPortal(
+          markers.map((marker) => <BrowserMarker key={marker.key} map={map} marker={marker} />),
+          map.getCanvasContainer(),
+        )}
     </>
   );
 }

@@ -1,46 +1,48 @@
 import { type Map as MapLibreMap, Marker } from 'maplibre-gl';
-import { useEffectEvent, useLayoutEffect, useState } from 'react';
-import { createPortal } from 'react-dom';
+import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 
 import { wrapLongitude } from '@lib/geo/coordinates';
 import type { SurfaceMarker } from '@lib/map/mapSurface';
 
-export function BrowserMarker({ map, marker }: { map: MapLibreMap; marker: SurfaceMarker }) {
-  const { lat, lon, label, view } = marker;
-  const [mapMarker] = useState(() => createMapMarker(marker));
+type Props = { map: MapLibreMap; marker: SurfaceMarker };
 
-  const handleClick = useEffectEvent(() => marker.onPress?.());
-  const handleDragEnd = useEffectEvent(() => {
+/** Must be rendered directly into the map's canvas container. */
+export function BrowserMarker({ map, marker }: Props) {
+  const { lat, lon, label, testID, zIndex, view, onPress, onDragEnd } = marker;
+  const elementRef = useRef<HTMLButtonElement & HTMLDivElement>(null);
+  const isDraggable = onDragEnd !== undefined;
+
+  const handleDragEnd = useEffectEvent((mapMarker: Marker) => {
     const position = mapMarker.getLngLat();
-    marker.onDragEnd?.({ lat: position.lat, lon: wrapLongitude(position.lng) });
+    onDragEnd?.({ lat: position.lat, lon: wrapLongitude(position.lng) });
   });
 
   useLayoutEffect(() => {
-    mapMarker.setLngLat([lon, lat]).getElement().setAttribute('aria-label', label);
-  }, [mapMarker, lat, lon, label]);
-
-  useLayoutEffect(() => {
-    const listeners = new AbortController();
-    mapMarker
-      .getElement()
-      .addEventListener('click', () => handleClick(), { signal: listeners.signal });
-    const dragSubscription = mapMarker.on('dragend', () => handleDragEnd());
-    mapMarker.addTo(map);
+    const element = elementRef.current;
+    if (!element) return undefined;
+    const mapMarker = new Marker({ element, draggable: isDraggable })
+      .setLngLat([lon, lat])
+      .addTo(map);
+    mapMarker.on('dragend', () => handleDragEnd(mapMarker));
     return () => {
-      listeners.abort();
-      dragSubscription.unsubscribe();
       mapMarker.remove();
+      // `remove` detaches the element, which React still expects to find in the container.
+      map.getCanvasContainer().append(element);
     };
-  }, [map, mapMarker]);
+  }, [map, lat, lon, isDraggable]);
 
-  return createPortal(view, mapMarker.getElement());
-}
-
-function createMapMarker({ zIndex, testID, onPress, onDragEnd }: SurfaceMarker): Marker {
-  const element = document.createElement(onPress ? 'button' : 'div');
-  element.className = 'preview-marker';
-  element.role = onPress ? 'button' : 'img';
-  element.style.zIndex = String(zIndex);
-  if (testID) element.dataset.testid = testID;
-  return new Marker({ element, draggable: onDragEnd !== undefined });
+  const Tag = onPress ? 'button' : 'div';
+  return (
+    <Tag
+      ref={elementRef}
+      className="preview-marker"
+      role={onPress ? 'button' : 'img'}
+      aria-label={label}
+      data-testid={testID}
+      onClick={onPress}
+      style={{ zIndex }}
+    >
+      {view}
+    </Tag>
+  );
 }

@@ -30,7 +30,7 @@ export type MapLayout = {
   paddingBottom: number;
 };
 
-/** The whole map view in world units. */
+/** The part of the map above the sheet, in world units. */
 export type Viewport = { centerX: number; halfWidth: number; top: number; bottom: number };
 
 export function getViewport(camera: Camera, layout: MapLayout): Viewport {
@@ -40,7 +40,7 @@ export function getViewport(camera: Camera, layout: MapLayout): Viewport {
     centerX: projectLongitude(camera.lon),
     halfWidth: layout.width / 2 / worldSize,
     top,
-    bottom: top + layout.height / worldSize,
+    bottom: top + (layout.height - layout.paddingBottom) / worldSize,
   };
 }
 

@@ -4,9 +4,11 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@components/ui/IconButton';
+import { useAppearance } from '@contexts/AppearanceContext';
 import { ANIMATION_DURATION_MS } from '@lib/brand/metrics';
 
 import { ListHeader } from './list/ListHeader';
@@ -16,13 +18,14 @@ import type { ScopeResults } from './useScopeResults';
 import type { SelectedQuake } from './useSelectedQuake';
 import { SHEET_STOPS, type SheetState } from './useSheetState';
 
-const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
+const ANIMATIONS = { regular: { duration: ANIMATION_DURATION_MS }, reduced: { duration: 1 } };
 
 type Props = { results: ScopeResults; selected: SelectedQuake | null; sheet: SheetState };
 
 export function ResultsSheet({ results, selected, sheet }: Props) {
   const { stopIndex, setStopIndex, stopHeights } = sheet;
   const insets = useSafeAreaInsets();
+  const { isMotionReduced } = useAppearance();
   const SheetScrollView = useBottomSheetScrollableCreator();
   // Without a parent of fixed height, FlashList mounts every row.
   const height = stopHeights[SHEET_STOPS.full] - SHEET_HANDLE_HEIGHT;
@@ -41,7 +44,9 @@ export function ResultsSheet({ results, selected, sheet }: Props) {
       enableDynamicSizing={false}
       overDragResistanceFactor={0}
       animateOnMount={false}
-      animationConfigs={ANIMATION_CONFIG}
+      // In the library's own reduced-motion mode, the sheet does not leave its full stop.
+      overrideReduceMotion={ReduceMotion.Never}
+      animationConfigs={isMotionReduced ? ANIMATIONS.reduced : ANIMATIONS.regular}
       // By default the sheet is one adjustable element, which hides the rows from screen readers.
       accessible={false}
       accessibilityRole="none"

@@ -19,17 +19,22 @@ import { createFeatures, NOW } from '../support/quakes';
 
 const getSheetTop = async (page) => (await page.getByTestId('results-sheet').boundingBox()).y;
 
-test('the sheet button reaches all three stops', async ({ page }) => {
-  await launchApp(page);
-  for (const [buttonName, expectedTop] of [
-    ['Expand list', 38],
-    ['Collapse list', 729],
-    ['Expand list', 434],
-  ]) {
-    await getButton(page, buttonName).click();
-    await expect.poll(() => getSheetTop(page)).toBeCloseTo(expectedTop, 0);
-  }
-});
+for (const reducedMotion of ['no-preference', 'reduce']) {
+  test(`the sheet button reaches all three stops with motion ${reducedMotion}`, async ({
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion });
+    await launchApp(page);
+    for (const [buttonName, expectedTop] of [
+      ['Expand list', 38],
+      ['Collapse list', 729],
+      ['Expand list', 434],
+    ]) {
+      await getButton(page, buttonName).click();
+      await expect.poll(() => getSheetTop(page)).toBeCloseTo(expectedTop, 0);
+    }
+  });
+}
 
 test('the sheet can be dragged to its full stop', async ({ page }) => {
   await launchApp(page);

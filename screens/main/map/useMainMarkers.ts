@@ -11,7 +11,7 @@ import { useOpenQuake } from '@hooks/useOpenQuake';
 import { useSettings } from '@hooks/useSettings';
 import { getGroupCamera } from '@lib/clustering/clusterCamera';
 import type { ClusterIndex } from '@lib/clustering/clusterIndex';
-import { type Cluster, getSeedIndex, getVisibleClusters } from '@lib/clustering/visibleClusters';
+import { getSeedIndex, getVisibleClusters } from '@lib/clustering/visibleClusters';
 import { countRecent } from '@lib/insights/localActivity';
 import type { Camera, MapLayout } from '@lib/map/camera';
 import type { SurfaceMarker } from '@lib/map/mapSurface';
@@ -28,45 +28,15 @@ type Options = {
   moveCamera(camera: Camera): void;
 };
 
-export function useMainMarkers({ index, camera, layout, selected, moveCamera }: Options) {
+export function useMainMarkers(options: Options) {
   const { units } = useSettings();
   const { position } = usePosition();
   const openQuake = useOpenQuake();
-  const recentCount = countRecent(index.quakes, useNow());
-  const selectedIndex = selected?.eventIndex ?? -1;
+  const { clusterMarkers, truncatedFrom } = useClusterMarkers(options);
 
-  const { clusters, truncatedFrom } = useMemo(
-    () => getVisibleClusters(index, camera, layout, selectedIndex),
-    [index, camera, layout, selectedIndex],
-  );
-  const getSeed = (eventIndex: number) => getSeedIndex(index, eventIndex, camera.zoom);
-  const selectedSeed = selectedIndex < 0 ? null : getSeed(selectedIndex);
-  const recentSeeds = new Set(
-    Array.from({ length: recentCount }, (_, eventIndex) => getSeed(eventIndex)),
-  );
-
-  function createMarker({ seedIndex, strongest, count, lat, lon }: Cluster): SurfaceMarker {
-    const highlights = {
-      isRecent: recentSeeds.has(seedIndex),
-      isSelected: seedIndex === selectedSeed,
-    };
-    if (count === 1) {
-      return {
-        ...createQuakeMarker(strongest, units, highlights),
-        lat,
-        lon,
-        onPress: () => openQuake(strongest),
-      };
-    }
-    return {
-      ...createGroupMarker(strongest, count, highlights),
-      onPress: () => moveCamera(getGroupCamera(index, seedIndex, camera.zoom, layout)),
-    };
-  }
-
-  const markers = clusters.map(createMarker);
-  if (selected && selectedIndex < 0) {
-    const { quake } = selected;
+  const markers = [...clusterMarkers];
+  if (options.selected?.eventIndex === -1) {
+    const { quake } = options.selected;
     markers.push({
       ...createQuakeMarker(quake, units, { isSelected: true }),
       onPress: () => openQuake(quake),
@@ -74,4 +44,30 @@ export function useMainMarkers({ index, camera, layout, selected, moveCamera }: 
   }
   if (position) markers.push(createLocationMarker(position, 'Your position', POSITION_MARKER_SIZE));
   return { markers, truncatedFrom };
+}
+
+function useClusterMarkers({ index, camera, layout, selected, moveCamera }: Options) {
+  const { units } = useSettings();
+  const openQuake = useOpenQuake();
+  const recentCount = countRecent(index.quakes, useNow());
+  const selectedIndex = selected?.eventIndex ?? -1;
+
+  return useMemo(() => {
+    const { clusters, truncatedFrom } = getVisibleClusters(index, camera, layout, selectedIndex);
+    const getSeed = (eventIndex: number) => getSeedIndex(index, eventIndex, camera.zoom);
+    const selectedSeed = selectedIndex < 0 ? null : getSeed(selectedIndex);
+    const recentSeeds = new Set(Array.from({ length: recentCount }, (_, rank) => getSeed(rank)));
+
+    const clusterMarkers = clusters.map((cluster): SurfaceMarker => {
+      const { seedIndex: seed, strongest, count, lat, lon } = cluster;
+      const highlights = { isRecent: recentSeeds.has(seed), isSelected: seed === selectedSeed };
+      if (count === 1) {
+        const onPress = () => openQuake(strongest);
+        return { ...createQuakeMarker(strongest, units, highlights), lat, lon, onPress };
+      }
+      const onPress = () => moveCamera(getGroupCamera(index, seed, camera.zoom, layout));
+      return { ...createGroupMarker(strongest, count, highlights), onPress };
+    });
+    return { clusterMarkers, truncatedFrom };
+  }, [index, camera, layout, selectedIndex, recentCount, units, openQuake, moveCamera]);
 }

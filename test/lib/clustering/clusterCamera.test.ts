@@ -25,6 +25,22 @@ test('a tap on a group always zooms in by at least one level', () => {
   );
 });
 
+test('a tap on a group always splits it', () => {
+  fc.assert(
+    fc.property(quakesArbitrary, (quakes) => {
+      const index = createClusterIndex(quakes);
+      const {
+        seeds: [seed],
+        countBySeed,
+      } = index.getClustering(2);
+      fc.pre(countBySeed[seed] > 1);
+      const { zoom } = getGroupCamera(index, seed, 2, PHONE_LAYOUT);
+      const { clusters } = getVisibleClusters(index, { ...quakes[seed], zoom }, PHONE_LAYOUT);
+      expect(clusters[0].count).toBeLessThan(countBySeed[seed]);
+    }),
+  );
+});
+
 test('the camera for an event shows it as its own marker', () => {
   fc.assert(
     fc.property(quakesArbitrary, (quakes) => {

@@ -1,4 +1,4 @@
-import { projectLatitude } from '@lib/geo/mercator';
+import { getWorldSize, projectLatitude } from '@lib/geo/mercator';
 import { getViewport } from '@lib/map/camera';
 import { getCircleCamera, getNearCamera, getWorldCamera } from '@lib/map/scopeCamera';
 
@@ -11,7 +11,8 @@ test.each([-62, 0, 80])(
       [createQuake({ mag: 3 }), createQuake({ mag: 7, lat, lon: 5 })],
       PHONE_LAYOUT,
     );
-    const { top, bottom } = getViewport(camera, PHONE_LAYOUT);
+    const { top } = getViewport(camera, PHONE_LAYOUT);
+    const bottom = top + PHONE_LAYOUT.height / getWorldSize(camera.zoom);
     expect(camera).toMatchObject({ lat, lon: 5 });
     expect(top).toBeGreaterThanOrEqual(-1e-9);
     expect(bottom).toBeLessThanOrEqual(1 + 1e-9);
