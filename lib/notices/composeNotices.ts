@@ -41,5 +41,5 @@ function formatBody(quake: Quake, { circle, units }: NoticeCriteria, clock: Cloc
   const place = formatPlace(quake.place, units);
   const offset = formatOffset(circle.center, quake, units);
   const time = formatClockTime(quake.time, clock.getTime(), clock.uses24HourFormat());
-  return `${place}, ${time}. ${offset} of your area’s centre. ${CLOSING_SENTENCE}`;
+  return `${place}, ${time}. ${offset} from your area’s centre. ${CLOSING_SENTENCE}`;
 }

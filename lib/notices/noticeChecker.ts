@@ -59,6 +59,7 @@ async function runCheck(dependencies: Dependencies): Promise<CheckResult> {
     await historyStore.saveValue({
       ...historyStore.getValue(),
       lastWideCheckAt: fetchedAt,
+      previousWideCheckAt: history.lastWideCheckAt,
       undeliveredSince: null,
     });
   }

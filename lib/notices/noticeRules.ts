@@ -3,11 +3,11 @@ import { isInCircle } from '@lib/geo/sphere';
 import { meetsMinimum, type MinimumMagnitude } from '@lib/quake/magnitude';
 import type { Quake } from '@lib/quake/quake';
 import type { NoticeHistory } from '@lib/storage/schemas';
-import { HOUR_MS, MINUTE_MS } from '@lib/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@lib/time';
 
 import type { NoticeCriteria } from './noticeSettings';
 
-export const MAX_NOTIFIED_IDS = 500;
+const MAX_NOTIFIED_IDS = 500;
 const LOOKBACK_MS = 10 * MINUTE_MS;
 const WEEK_FEED_THRESHOLD_MS = 12 * HOUR_MS;
 // A review moves an origin time by seconds, which must not make an evicted event eligible again.
@@ -21,9 +21,14 @@ export function chooseCheckFeed(
 ): FeedFilter {
   const lastWideCheckAt = Math.max(history.lastWideCheckAt ?? 0, criteria.watchingSince);
   const coveredUntil = Math.min(lastWideCheckAt, history.undeliveredSince ?? Infinity);
+  const timeframe = chooseTimeframe(now - coveredUntil);
+
+  // A partial feed cannot be detected, so each period must be read by two wide checks.
+  const previousWideCheckAt = Math.max(history.previousWideCheckAt ?? 0, criteria.watchingSince);
+  const isDayTooShort = timeframe === 'day' && now - previousWideCheckAt > DAY_MS;
   return {
     magFilter: chooseMagFilter(criteria.minMag),
-    timeframe: chooseTimeframe(now - coveredUntil),
+    timeframe: isDayTooShort ? 'week' : timeframe,
   };
 }
 

@@ -53,6 +53,8 @@ const noticeHistoryFields = v.object({
   lastCheckedAt: v.fallback(v.nullable(timestampSchema), null),
   /** When a check last received a non-empty day or week feed. */
   lastWideCheckAt: v.fallback(v.nullable(timestampSchema), null),
+  /** The value that `lastWideCheckAt` replaced. */
+  previousWideCheckAt: v.fallback(v.nullable(timestampSchema), null),
   /** The ids already reported, each with its event's time, newest first. */
   notifiedIds: v.fallback(v.array(v.object({ id: v.string(), time: timestampSchema })), () => []),
   /** Events up to this time were evicted from `notifiedIds` and are no longer eligible. */

@@ -19,6 +19,13 @@ test('an event missed by a failed fetch is reported by the next check', async ()
   expect(await fixture.checkAfter()).toEqual(['a']);
 });
 
+test('an event missing from a partial week feed is reported after it has left the day feed', async () => {
+  fixture.publishEvents({ id: 'b' });
+  await fixture.checkAfter(30 * HOUR_MS);
+  fixture.publishEvents({ id: 'a' }, { id: 'b' });
+  expect(await fixture.checkAfter(2 * HOUR_MS)).toEqual(['a']);
+});
+
 test('two concurrent checks give one notice', async () => {
   await Promise.all([fixture.runtime.runNoticeCheck(), fixture.runtime.runNoticeCheck()]);
   expect(fixture.notices.recorded).toHaveLength(1);

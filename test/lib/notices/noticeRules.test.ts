@@ -52,7 +52,7 @@ describe('text', () => {
     expect(fixture.notices.recorded).toMatchObject([
       {
         title: 'M4.6 Explosion · Santiago',
-        body: '35 km S of Example, Chile, 21:00. 60 km ENE of your area’s centre. Past event, not a warning.',
+        body: '35 km S of Example, Chile, 21:00. 60 km ENE from your area’s centre. Past event, not a warning.',
       },
     ]);
   });

@@ -30,6 +30,7 @@ const WATCH_AREA = {
 const NOTICE_HISTORY = {
   lastCheckedAt: TIME,
   lastWideCheckAt: TIME,
+  previousWideCheckAt: TIME,
   notifiedIds: [{ id: 'us1', time: TIME }],
   evictedUntil: TIME,
   undeliveredSince: TIME,
