@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { configureReanimatedLogger } from 'react-native-reanimated';
 
 import { StartupGate } from '@components/StartupGate';
 import { CrashBoundary } from '@components/ui/CrashBoundary';
@@ -15,6 +16,9 @@ import { ServicesContext } from '@contexts/ServicesContext';
 import type { Services } from '@lib/services';
 
 import { RootStack } from './RootStack';
+
+// The sheet library reads a shared value in each render on Android, which strict mode logs.
+configureReanimatedLogger({ strict: false });
 
 /** The entry point provides the safe-area context. `children` is drawn over the screens. */
 export function App({ services, children }: PropsWithChildren<{ services: Services }>) {

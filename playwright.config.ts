@@ -1,7 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
 import { getLaunchOptions } from './scripts/chromium';
-import { VIEWPORTS } from './test/e2e/actions';
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -13,7 +12,7 @@ export default defineConfig({
   use: {
     launchOptions: getLaunchOptions(),
     actionTimeout: 30_000,
-    viewport: VIEWPORTS.phone,
+
     locale: 'en-GB',
     timezoneId: 'Asia/Tokyo',
   },

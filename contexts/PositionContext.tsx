@@ -5,6 +5,7 @@ import { useUpdateSettings } from '@hooks/useSettings';
 import type { LatLon } from '@lib/geo/coordinates';
 import type { LocationFailure, LocationResult } from '@lib/services';
 import type { Scope } from '@lib/storage/schemas';
+import { MINUTE_MS } from '@lib/time';
 
 import { createRequiredContext } from './createRequiredContext';
 import { useRuntime, useServices } from './ServicesContext';
@@ -25,6 +26,8 @@ type PositionValue = PositionState & {
 const [PositionContext, usePosition] = createRequiredContext<PositionValue>('PositionContext');
 export { usePosition };
 
+const POSITION_LIFETIME_MS = 30 * MINUTE_MS;
+
 const INITIAL_STATE: PositionState = {
   position: null,
   failure: null,
@@ -32,11 +35,12 @@ const INITIAL_STATE: PositionState = {
 };
 
 export function PositionProvider({ children }: PropsWithChildren) {
-  const { location } = useServices();
+  const { location, clock } = useServices();
   const { settingsStore } = useRuntime();
   const updateSettings = useUpdateSettings();
   const [state, setState] = useState(INITIAL_STATE);
   const pendingRequest = useRef<Promise<LocationResult> | null>(null);
+  const locatedAt = useRef(0);
 
   const requestPosition = useCallback(
     (options: { canPrompt: boolean }) => {
@@ -45,11 +49,12 @@ export function PositionProvider({ children }: PropsWithChildren) {
       void request.then((result) => {
         if (pendingRequest.current !== request) return;
         pendingRequest.current = null;
+        locatedAt.current = clock.getTime();
         setState((previous) => applyResult(previous, result));
         updateSettings({ scope: result.ok ? 'near' : 'world' });
       });
     },
-    [location, updateSettings],
+    [location, clock, updateSettings],
   );
 
   useEffect(() => {
@@ -58,6 +63,8 @@ export function PositionProvider({ children }: PropsWithChildren) {
 
   // The user may have travelled, or granted the permission in the system settings.
   useForegroundEffect(() => {
+    const isExpired = clock.getTime() - locatedAt.current > POSITION_LIFETIME_MS;
+    if (state.position && isExpired) setState({ ...state, position: null });
     const needsPosition = settingsStore.getValue().scope === 'near' || state.failure !== null;
     if (needsPosition && !pendingRequest.current) requestPosition({ canPrompt: false });
   });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ListOnlyLayout } from './main/ListOnlyLayout';
 import { ListPane } from './main/ListPane';
 import { MainMap } from './main/map/MainMap';
-import { ResultsSheet } from './main/ResultsSheet';
+import { ResultsSheet } from './main/sheet/ResultsSheet';
 import { useMainStyles } from './main/styles';
 import { useMainState } from './main/useMainState';
 

@@ -1,12 +1,14 @@
-import { Map as MapLibreMap, type MapMouseEvent } from 'maplibre-gl';
+import { LngLat, Map as MapLibreMap, type MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 
 import { useAppearance } from '@contexts/AppearanceContext';
 import { useCameraSync } from '@hooks/useCameraSync';
 import { wrapLongitude } from '@lib/geo/coordinates';
+import { getZoomForSpan, MAX_LATITUDE } from '@lib/geo/mercator';
 import { type Camera, type MapLayout, MAX_ZOOM, MIN_ZOOM } from '@lib/map/camera';
 import type { MapSurfaceProps } from '@lib/map/mapSurface';
+import { clampNumber } from '@lib/math';
 
 import { BrowserMarker } from './BrowserMarker';
 import { createMapStyle } from './mapStyle';
@@ -69,13 +71,22 @@ export function BrowserMap(props: MapSurfaceProps) {
   );
 }
 
-function createMap(container: HTMLElement, { label, isInteractive = true }: MapSurfaceProps) {
+function createMap(
+  container: HTMLElement,
+  { label, layout, isInteractive = true }: MapSurfaceProps,
+) {
   const map = new MapLibreMap({
     container,
     style: { version: 8, sources: {}, layers: [] },
     locale: { 'Map.Title': label },
-    minZoom: MIN_ZOOM - ZOOM_OFFSET,
-    maxZoom: MAX_ZOOM - ZOOM_OFFSET,
+    // The default constraint stops at the map's top edge, which hides polar areas under the controls.
+    transformConstrain: (center, zoom) => {
+      const minZoom = Math.max(MIN_ZOOM, getZoomForSpan(1, layout.width));
+      return {
+        center: new LngLat(center.lng, clampNumber(center.lat, -MAX_LATITUDE, MAX_LATITUDE)),
+        zoom: clampNumber(zoom, minZoom - ZOOM_OFFSET, MAX_ZOOM - ZOOM_OFFSET),
+      };
+    },
     interactive: isInteractive,
     attributionControl: false,
     dragRotate: false,

@@ -5,7 +5,7 @@ import { type Clustering, clusterQuakes } from './clusterQuakes';
 import { type ProjectedQuakes, projectQuakes } from './projectQuakes';
 import { createViewportQuery } from './viewportFilter';
 
-export const CLUSTER_RADIUS_PX = 60;
+const CLUSTER_RADIUS_PX = 60;
 export const UNCLUSTERED_LEVEL = 10;
 // A native map derives its zoom from a region, so a requested 10 can be reported as 9.999.
 const ZOOM_TOLERANCE = 0.01;

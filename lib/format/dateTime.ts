@@ -23,7 +23,7 @@ export function formatClockTime(time: number, now: number, uses24Hour: boolean):
   return isToday ? clockTime : `${formatDay(time)}, ${clockTime}`;
 }
 
-export function formatDay(time: number): string {
+function formatDay(time: number): string {
   const date = new Date(time);
   return `${date.getDate()} ${MONTH_NAMES[date.getMonth()]}`;
 }

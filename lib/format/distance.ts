@@ -15,7 +15,7 @@ export function formatDistance(distanceKm: number, units: Units): string {
   return `${formatInteger(convertDistance(distanceKm, units))} ${units}`;
 }
 
-export function getCompassPoint(from: LatLon, to: LatLon): string {
+function getCompassPoint(from: LatLon, to: LatLon): string {
   const sector = Math.round((getBearing(from, to) / 360) * COMPASS_POINTS.length);
   return COMPASS_POINTS[sector % COMPASS_POINTS.length];
 }

@@ -1,8 +1,6 @@
 import { createStylesHook } from '@hooks/createStylesHook';
 import { FLOATING_SHADOW, RADII, SPACING } from '@lib/brand/metrics';
 
-export const SHEET_HANDLE_HEIGHT = 12;
-
 export const useMainStyles = createStylesHook((colors) => ({
   screen: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
   pane: { borderRightWidth: 1, borderRightColor: colors.border },
@@ -14,8 +12,9 @@ export const useMainStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     boxShadow: FLOATING_SHADOW,
   },
-  sheetHandle: { height: SHEET_HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'flex-end' },
   sheetIndicator: {
+    alignSelf: 'center',
+    marginTop: SPACING.sm,
     width: 36,
     height: 4,
     borderRadius: RADII.pill,

@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 
 import { HOUR_MS, MINUTE_MS } from '@lib/time';
 
-import { routeUsgsRequests } from './actions';
+import { routeUsgsRequests, VIEWPORTS } from './actions';
 import { startPreviewServer } from '../../scripts/previewServer';
 import { createFakeFeed } from '../fakes/fakeFeed';
 import { createFeature } from '../fakes/features';
@@ -28,6 +28,8 @@ function createCatalogue(now) {
 }
 
 export const test = base.extend({
+  viewport: VIEWPORTS.phone,
+
   baseURL: async ({}, provideValue) => {
     const { baseURL, stopServer } = await startPreviewServer();
     await provideValue(baseURL);

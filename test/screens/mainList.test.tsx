@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, RefreshControl } from 'react-native';
 
 import { MINUTE_MS } from '@lib/time';
 
@@ -48,7 +48,7 @@ test('an event that is not an earthquake says so in its row', async () => {
 
 test('a pull within 60 s answers "Already up to date" without a request', async () => {
   const { feed } = await renderApp();
-  fireEvent(screen.getByTestId('quake-list'), 'refresh');
+  await act(screen.UNSAFE_getByType(RefreshControl).props.onRefresh);
   await flushUpdates();
   expect(screen.getByText('Already up to date')).toBeOnTheScreen();
   expect(feed.requestedKeys).toHaveLength(1);

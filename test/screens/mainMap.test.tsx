@@ -104,6 +104,12 @@ describe('a selected row on a tablet', () => {
     expect(queryInMarker('chile', 'selection-ring')).not.toBeNull();
   });
 
+  test('does not impose its close zoom on a distant row selected next', async () => {
+    const closeDelta = getLastRegion().longitudeDelta;
+    await pressTestId('quake-row-fiji');
+    expect(getLastRegion().longitudeDelta).toBeGreaterThan(closeDelta);
+  });
+
   test('offers its detail', async () => {
     await pressControl('View details');
     expect(screen.getByTestId('quake-detail')).toBeOnTheScreen();

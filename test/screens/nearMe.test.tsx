@@ -52,6 +52,14 @@ describe('with permission', () => {
     expect(screen.getByTestId('quake-detail')).toHaveTextContent(/Distance from you82 km ESE/);
   });
 
+  test('an hour-old position is not used for the distance in another scope', async () => {
+    await pressControl('World', 'radio');
+    services.clock.now += 60 * MINUTE_MS;
+    await returnToForeground();
+    await pressTestId('quake-row-japan');
+    expect(screen.getByTestId('quake-detail')).not.toHaveTextContent(/Distance from you/);
+  });
+
   test('with nothing recent nearby, one explanation covers the delay and the coverage', () => {
     expect(
       screen.getByText(/published as of 21:00.*20 or more elsewhere.*under about M4/),

@@ -17,7 +17,7 @@ import { createFeature } from '../fakes/features';
 
 export const PHONE = { x: 0, y: 0, width: 390, height: 844 };
 export const TABLET = { x: 0, y: 0, width: 1024, height: 768 };
-export const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
+const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 export const USER_POSITION = { lat: 35.6812, lon: 139.7671 };
 
 export const FEATURES = [

@@ -27,3 +27,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // The test renderer gives views no native handle.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
+// The preset's mock drops its children, and on Android the list is a child of RefreshControl.
+jest.unmock('react-native/Libraries/Components/RefreshControl/RefreshControl');

@@ -5,7 +5,14 @@ import { useSelection } from '@contexts/SelectionContext';
 import { useChangeDuringRender } from '@hooks/useChangeDuringRender';
 import { getEventCamera } from '@lib/clustering/clusterCamera';
 import type { ClusterIndex } from '@lib/clustering/clusterIndex';
-import { type Camera, centerCameraOn, type MapLayout, MAX_ZOOM, MIN_ZOOM } from '@lib/map/camera';
+import {
+  type Camera,
+  centerCameraOn,
+  getZoomToInclude,
+  type MapLayout,
+  MAX_ZOOM,
+  MIN_ZOOM,
+} from '@lib/map/camera';
 import {
   getCircleCamera,
   getNearCamera,
@@ -45,7 +52,7 @@ export function useMainCamera(
   }
 
   useChangeDuringRender(selection, () => {
-    if (selected) moveCamera(getSelectionCamera(selected, index, camera.zoom, layout));
+    if (selected) moveCamera(getSelectionCamera(selected, index, camera, layout));
   });
 
   useEffect(() => setMapCenter(camera), [setMapCenter, camera]);
@@ -74,9 +81,12 @@ function getScopeCamera({ circle, position, quakes, scopeItems }: ScopeResults, 
 function getSelectionCamera(
   { quake, eventIndex }: SelectedQuake,
   index: ClusterIndex,
-  zoom: number,
+  camera: Camera,
   layout: MapLayout,
 ) {
+  // A close zoom that suited the previous place would show a distant event without its context.
+  const isInView = getZoomToInclude(camera, [quake], layout) >= camera.zoom;
+  const zoom = isInView ? camera.zoom : Math.min(camera.zoom, REGIONAL_ZOOM);
   if (eventIndex < 0) return centerCameraOn(quake, Math.max(zoom, REGIONAL_ZOOM), layout);
   return getEventCamera(index, eventIndex, zoom, layout);
 }
