@@ -7,11 +7,12 @@ import type { MapSurfaceProps } from '@lib/map/mapSurface';
 
 /**
  * Implements the camera contract of `MapSurfaceProps` for any map library.
+ * `readyCount` is how often the map has reported that it is ready; each report reapplies the camera.
  * Returns the function that the surface calls when its map comes to rest.
  */
 export function useCameraSync(
   { targetCamera, layout, onCameraChange }: MapSurfaceProps,
-  isReady: boolean,
+  readyCount: number,
   moveMap: (camera: Camera, durationMs: number) => void,
 ): (camera: Camera) => void {
   const { isMotionReduced } = useAppearance();
@@ -28,9 +29,9 @@ export function useCameraSync(
   }, [targetCamera]);
 
   useEffect(() => {
-    if (isReady) applyCamera();
-    wasReady.current = isReady;
-  }, [isReady, targetCamera, layout]);
+    if (readyCount > 0) applyCamera();
+    wasReady.current = readyCount > 0;
+  }, [readyCount, targetCamera, layout]);
 
   return (camera) => {
     // Until the first move, a map reports its default region.

@@ -34,13 +34,15 @@ function NativeMap(props: MapSurfaceProps) {
   const { targetCamera, layout, markers, circle, isInteractive = true, onPress } = props;
   const { colorScheme } = useAppearance();
   const mapRef = useRef<MapView>(null);
-  const [isReady, setIsReady] = useState(false);
+  // When a covered screen returns, Android restores its saved camera and reports ready again.
+  const [readyCount, setReadyCount] = useState(0);
+  const padding = { top: layout.paddingTop, bottom: layout.paddingBottom, left: 0, right: 0 };
 
   // Android applies `userInterfaceStyle` only when the map is created.
   const mapKey = Platform.OS === 'android' ? colorScheme : 'map';
-  useChangeDuringRender(mapKey, () => setIsReady(false));
+  useChangeDuringRender(mapKey, () => setReadyCount(0));
 
-  const reportCamera = useCameraSync(props, isReady, (camera, durationMs) =>
+  const reportCamera = useCameraSync(props, readyCount, (camera, durationMs) =>
     mapRef.current?.animateToRegion(convertToRegion(camera, layout.width), durationMs),
   );
 
@@ -56,16 +58,12 @@ function NativeMap(props: MapSurfaceProps) {
         ref={mapRef}
         accessibilityLabel={props.label}
         initialRegion={convertToRegion(targetCamera, layout.width)}
-        mapPadding={
-          isReady
-            ? { top: layout.paddingTop, bottom: layout.paddingBottom, left: 0, right: 0 }
-            : undefined
-        }
+        mapPadding={readyCount > 0 ? padding : undefined}
         userInterfaceStyle={colorScheme}
         customMapStyle={GOOGLE_MAP_STYLES[colorScheme]}
         scrollEnabled={isInteractive}
         zoomEnabled={isInteractive}
-        onMapReady={() => setIsReady(true)}
+        onMapReady={() => setReadyCount((count) => count + 1)}
         onRegionChangeComplete={(region) => reportCamera(convertFromRegion(region, layout.width))}
         onPress={handlePress}
       >

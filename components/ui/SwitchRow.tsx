@@ -18,7 +18,8 @@ export function SwitchRow({ label, isOn, onChange }: Props) {
         {label}
       </AppText>
       <Switch
-        aria-label={label}
+        // Unlike View, Switch does not translate aria-label.
+        accessibilityLabel={label}
         value={isOn}
         onValueChange={onChange}
         trackColor={{ false: colors.controlBorder, true: colors.brand }}

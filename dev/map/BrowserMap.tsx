@@ -25,7 +25,7 @@ export function BrowserMap(props: MapSurfaceProps) {
   const appliedLayout = useRef(layout);
   const [map, setMap] = useState<MapLibreMap | null>(null);
 
-  const reportCamera = useCameraSync(props, map !== null, (camera, duration) => {
+  const reportCamera = useCameraSync(props, map ? 1 : 0, (camera, duration) => {
     // `stop` and `resize` emit "moveend" for the old position.
     isStartingMove.current = true;
     map?.stop();

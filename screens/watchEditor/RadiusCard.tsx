@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { AppText } from '@components/ui/AppText';
 import { Card } from '@components/ui/Card';
@@ -28,14 +28,21 @@ export function RadiusCard({
   const { colors } = useAppearance();
   const { radiusKm } = circle;
   const { min, max, step } = RADIUS_KM;
-  const radiusText = formatDistance(radiusKm, useSettings().units);
+  const { units } = useSettings();
+  const radiusText = formatDistance(radiusKm, units);
+
+  function stepRadius(deltaKm: number) {
+    onChange(radiusKm + deltaKm);
+    AccessibilityInfo.announceForAccessibility(
+      expandAbbreviations(formatDistance(radiusKm + deltaKm, units)),
+    );
+  }
+
   return (
     <Card>
       <View style={editorStyles.radiusHeader}>
         <AppText variant="label">Radius</AppText>
-        <AppText variant="heading" aria-live="polite">
-          {radiusText}
-        </AppText>
+        <AppText variant="heading">{radiusText}</AppText>
       </View>
       <View style={editorStyles.sliderRow}>
         <IconButton
@@ -43,7 +50,7 @@ export function RadiusCard({
           icon="remove"
           variant="outlined"
           isDisabled={radiusKm <= min}
-          onPress={() => onChange(radiusKm - step)}
+          onPress={() => stepRadius(-step)}
         />
         <Slider
           aria-label="Radius"
@@ -69,7 +76,7 @@ export function RadiusCard({
           icon="add"
           variant="outlined"
           isDisabled={radiusKm >= max}
-          onPress={() => onChange(radiusKm + step)}
+          onPress={() => stepRadius(step)}
         />
       </View>
       <InsideCount circle={circle} />
@@ -84,7 +91,7 @@ function InsideCount({ circle }: { circle: Circle }) {
     [snapshot, circle],
   );
   return (
-    <AppText variant="caption" tone="muted" aria-live="polite">
+    <AppText variant="caption" tone="muted" accessibilityLiveRegion="polite">
       {snapshot
         ? `${formatInteger(insideCount)} of ${formatCount(snapshot.quakes.length, 'loaded event')} inside (${formatFilter(filter)})`
         : 'No events are loaded yet.'}

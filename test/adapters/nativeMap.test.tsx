@@ -64,6 +64,14 @@ test.each([
   expect(animateToRegion).toHaveBeenNthCalledWith(2, expect.anything(), expectedDurationMs);
 });
 
+test('a map that reports ready again gets the camera that was requested meanwhile', async () => {
+  await renderReadySurface();
+  screen.rerender(createSurface({ targetCamera: { ...CAMERA, lat: 50 } }));
+  animateToRegion.mockClear();
+  await emitMapEvent('mapReady', {});
+  expect(getLastRegion().latitude).toBe(50);
+});
+
 test('directions, rotation, pitch and position tracking are off', () => {
   render(createSurface());
   expect(getMapProps()).toMatchObject({
