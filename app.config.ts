@@ -20,7 +20,10 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSLocationDefaultAccuracyReduced: true },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSLocationDefaultAccuracyReduced: true,
+    },
   },
   android: {
     package: APP_ID,

@@ -13,6 +13,8 @@ export type NativeConfig = {
 
 const FORBIDDEN_MODULE_PATTERN =
   /^\/(test|bench|scripts|dev(?!\/notices\/))\/|\/node_modules\/(maplibre-gl|supercluster|topojson-client|us-atlas|vega-datasets|world-atlas)\//;
+/** JSON modules are absent from a Hermes source map. Every USGS feature contains this URL path. */
+const CAPTURED_FEED_TEXT = '/feed/v1.0/detail/';
 const EXPECTED_FONTS = [
   'Inter_400Regular.ttf',
   'Inter_600SemiBold.ttf',
@@ -35,13 +37,14 @@ const ALLOWED_IOS_USAGE_KEYS = [
 ];
 
 /** `modulePaths` is a source map's `sources`: paths from the project root, with a leading slash. */
-export function findBundleViolations(modulePaths: string[]): string[] {
+export function findBundleViolations(modulePaths: string[], bundle: Buffer): string[] {
   const isUnusedFont = (modulePath: string) =>
     /\.(ttf|otf)$/.test(modulePath) &&
     !EXPECTED_FONTS.some((font) => modulePath.endsWith(`/${font}`));
   return [
     ...collectFailures({
       'The source map does not list /index.ts': modulePaths.includes('/index.ts'),
+      'The bundle contains a captured feed': !bundle.includes(CAPTURED_FEED_TEXT),
     }),
     ...modulePaths
       .filter((path) => FORBIDDEN_MODULE_PATTERN.test(path))

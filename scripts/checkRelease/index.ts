@@ -32,7 +32,10 @@ function checkBundles(outputDirectory: string): string[] {
     const { bundle } = fileMetadata[platform];
     const { sources } = readOutput(`${bundle}.map`);
     console.log(`Compiled ${bundle} from ${sources.length} modules`);
-    return findBundleViolations(sources).map((violation) => `${platform}: ${violation}`);
+    const bundleBytes = readFileSync(path.join(outputDirectory, bundle));
+    return findBundleViolations(sources, bundleBytes).map(
+      (violation) => `${platform}: ${violation}`,
+    );
   });
 }
 

@@ -5,13 +5,24 @@ import {
 } from '../../scripts/checkRelease/findViolations';
 
 describe('bundle', () => {
+  const bundle = Buffer.from('https://earthquake.usgs.gov/earthquakes/feed/v1.0/summary');
+
+  test('rejects sample data, which the source map does not list', () => {
+    const bundleWithData = Buffer.from(
+      'https://earthquake.usgs.gov/earthquakes/feed/v1.0/detail/us1.geojson',
+    );
+    expect(findBundleViolations(['/index.ts'], bundleWithData)).toEqual([
+      'The bundle contains a captured feed',
+    ]);
+  });
+
   test('accepts the local notice service and the fonts in use', () => {
     const modulePaths = [
       '/index.ts',
       '/dev/notices/localNoticeService.ts',
       '/node_modules/a/Inter_400Regular.ttf',
     ];
-    expect(findBundleViolations(modulePaths)).toEqual([]);
+    expect(findBundleViolations(modulePaths, bundle)).toEqual([]);
   });
 
   test.each([
@@ -21,13 +32,13 @@ describe('bundle', () => {
     '/node_modules/vega-datasets/data/earthquakes.json',
     '/node_modules/a/Inter_900Black.ttf',
   ])('rejects %s', (modulePath) => {
-    expect(findBundleViolations(['/index.ts', modulePath])).toEqual([
+    expect(findBundleViolations(['/index.ts', modulePath], bundle)).toEqual([
       expect.stringContaining(modulePath),
     ]);
   });
 
   test('rejects a source map whose paths have another form', () => {
-    expect(findBundleViolations(['/home/project/index.ts'])).toHaveLength(1);
+    expect(findBundleViolations(['/home/project/index.ts'], bundle)).toHaveLength(1);
   });
 });
 
