@@ -77,6 +77,7 @@ test('a crowded view says how many events it leaves out', async () => {
   );
   await panMapTo(0, 0, 0.4);
   expect(screen.getByText('Strongest 300 of 1,458 here. Zoom in for more.')).toBeOnTheScreen();
+  expect(screen.getAllByTestId(/^quake-marker-/).length).toBe(300);
 });
 
 test('a marker is remounted when its magnitude changes, so that Android redraws it', async () => {

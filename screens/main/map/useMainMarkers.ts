@@ -16,6 +16,7 @@ import { countRecent } from '@lib/insights/localActivity';
 import type { Camera, MapLayout } from '@lib/map/camera';
 import type { SurfaceMarker } from '@lib/map/mapSurface';
 
+import { useProgressiveMarkers } from './useProgressiveMarkers';
 import type { SelectedQuake } from '../useSelectedQuake';
 
 const POSITION_MARKER_SIZE = 32;
@@ -34,7 +35,7 @@ export function useMainMarkers(options: Options) {
   const openQuake = useOpenQuake();
   const { clusterMarkers, truncatedFrom } = useClusterMarkers(options);
 
-  const markers = [...clusterMarkers];
+  const markers = [...useProgressiveMarkers(clusterMarkers)];
   if (options.selected?.eventIndex === -1) {
     const { quake } = options.selected;
     markers.push({
