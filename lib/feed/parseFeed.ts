@@ -33,9 +33,14 @@ export function parseFeed(text: string): FeedResult<ParsedFeed> {
     return { ok: false, failure: { kind: 'too-large' } };
   }
 
-  const records = collection.features
-    .map(parseFeature)
-    .filter((quake): quake is Quake => quake !== null && quake.status !== 'deleted');
+  const parsedFeatures = collection.features.map(parseFeature);
+  // Several features and no usable one mean an unknown format, which must not read as "no events".
+  if (parsedFeatures.length > 1 && !parsedFeatures.some(Boolean)) {
+    return { ok: false, failure: { kind: 'malformed' } };
+  }
+  const records = parsedFeatures.filter(
+    (quake): quake is Quake => quake !== null && quake.status !== 'deleted',
+  );
   const quakes = mergeDuplicates(records).sort(compareNewestFirst);
   const generated = collection.metadata?.generated;
   return { ok: true, value: { generatedAt: isTimestamp(generated) ? generated : null, quakes } };

@@ -100,6 +100,7 @@ test.each([
   'null',
   '[]',
   '{"features":[]}',
+  '{"type":"FeatureCollection","features":[{"id":"a"},{"id":"b"}]}',
 ])('rejects %p as malformed', (text) => {
   expect(parseFeed(text)).toEqual({ ok: false, failure: { kind: 'malformed' } });
 });
