@@ -9,12 +9,12 @@ const MAX_POSITION_AGE_MS = 5 * MINUTE_MS;
 export const deviceLocation: LocationService = {
   async getPosition({ canPrompt }) {
     try {
-      // Checked first, because iOS reports "denied" for every app while the services are off.
-      if (!(await Location.hasServicesEnabledAsync()))
-        return { ok: false, failure: 'services-off' };
       const { status } = canPrompt
         ? await Location.requestForegroundPermissionsAsync()
         : await Location.getForegroundPermissionsAsync();
+      // iOS reports "denied" for every app while the services are off, so this takes precedence.
+      const areServicesOn = await Location.hasServicesEnabledAsync();
+      if (!areServicesOn) return { ok: false, failure: 'services-off' };
       return status === 'granted'
         ? await readPositionWithTimeout()
         : { ok: false, failure: 'denied' };
