@@ -20,7 +20,8 @@ const SLOTS_IN_FIRST_RING = 6;
 
 /**
  * Returns a display position for each event. Events that zooming cannot separate are placed on
- * rings around the strongest of them, so that each can be tapped. `quakes` is sorted strongest first.
+ * rings around the strongest of them, so that each can be tapped.
+ * `quakes` is sorted strongest first.
  */
 export function spreadOverlaps(quakes: readonly Quake[], level: number): LatLon[] {
   const worldSize = getWorldSize(level);

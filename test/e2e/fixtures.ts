@@ -30,6 +30,7 @@ function createCatalogue(now) {
 export const test = base.extend({
   viewport: VIEWPORTS.phone,
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
   baseURL: async ({}, provideValue) => {
     const { baseURL, stopServer } = await startPreviewServer();
     await provideValue(baseURL);

@@ -71,6 +71,14 @@ test('only events of the past hour have a halo', async () => {
   expect(queryInMarker('fiji', 'recent-halo')).toBeNull();
 });
 
+test('the legend explains bands, sizes, rings and halos', async () => {
+  await renderApp();
+  await pressControl('Map legend');
+  for (const text of ['4.5–5.9', /larger the disc/, /ring and tag/, /halo/]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
 test('a crowded view says how many events it leaves out', async () => {
   await renderApp(
     createServices({ features: createFeatures(1458, (index) => ({ lat: 0, lon: index / 1e5 })) }),

@@ -8,7 +8,9 @@ import { createFeatures } from '../support/quakes';
 import {
   applyFilter,
   createServices,
+  FEATURES,
   flushUpdates,
+  getLastRegion,
   pressControl,
   renderApp,
 } from '../support/renderApp';
@@ -24,7 +26,6 @@ function createWatchingServices(eventCount, settings = {}) {
 async function tapNewNotice(services) {
   await act(getRuntime(services).runNoticeCheck);
   await act(async () => services.notices.tapNotice(services.notices.recorded[0]));
-  await flushUpdates();
 }
 
 test('a tap opens the event from a cold start while offline', async () => {
@@ -33,6 +34,16 @@ test('a tap opens the event from a cold start while offline', async () => {
   services.feed.isFailing = true;
   await renderApp({ ...services });
   expect(screen.getByText('M 4.6 - 35 km S of Example, Chile')).toBeOnTheScreen();
+});
+
+test('a feed that arrives after "Show on map" leaves the camera on the event', async () => {
+  const services = createWatchingServices(1);
+  await tapNewNotice(services);
+  Object.assign(services.feed, { delayMs: 5000, features: FEATURES });
+  await renderApp({ ...services });
+  await pressControl('Show on map');
+  await flushUpdates(5000);
+  expect(getLastRegion()).toMatchObject({ latitude: -33.2, longitude: -70.1 });
 });
 
 test('the revision in a notice wins over an older cached feed', async () => {

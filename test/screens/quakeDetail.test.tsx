@@ -30,6 +30,12 @@ test('"Show on map" returns to Main with the event selected and centred', async 
   expect(getLastRegion()).toMatchObject({ latitude: -33.2, longitude: -70.1 });
 });
 
+test('the screen stays inside the safe area', async () => {
+  await renderApp();
+  await pressTestId('quake-row-chile');
+  expect(screen.getByTestId('quake-detail')).toHaveStyle({ paddingTop: 47, paddingBottom: 34 });
+});
+
 test('a failed share is reported', async () => {
   const { sharing } = await renderApp();
   sharing.shareText.mockRejectedValue(new Error('No activity found'));

@@ -99,8 +99,16 @@ export async function resizeApp(services, frame) {
 
 /** Runs several passes, because an effect can start a promise that schedules another effect. */
 export async function flushUpdates(elapsedMs = 0) {
-  for (const durationMs of [elapsedMs, 20, 20])
+  for (const durationMs of [elapsedMs, 20, 20]) {
     await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  }
+  expect(findStringsOutsideText(screen.UNSAFE_root)).toEqual([]);
+}
+
+/** The test renderer and a browser tolerate a string outside <Text>, but a phone does not. */
+function findStringsOutsideText(node) {
+  if (typeof node === 'string') return [node];
+  return node.type === 'Text' ? [] : node.children.flatMap(findStringsOutsideText);
 }
 
 export async function pressControl(name, role = 'button') {

@@ -44,15 +44,19 @@ export function useMainCamera(
   }, []);
   const frameScope = () => moveCamera(getScopeCamera(results, layout));
 
-  const scopeKey = getScopeKey(results, snapshot !== null);
-  const [framedScopeKey, setFramedScopeKey] = useState(scopeKey);
-  if (scopeKey !== null && scopeKey !== framedScopeKey) {
+  const scopeKey = JSON.stringify([results.scope, results.circle]);
+  const canFrame = canFrameScope(results, snapshot !== null);
+  const [framedScopeKey, setFramedScopeKey] = useState(canFrame ? scopeKey : null);
+  if (canFrame && scopeKey !== framedScopeKey) {
     setFramedScopeKey(scopeKey);
     frameScope();
   }
 
   useChangeDuringRender(selection, () => {
-    if (selected) moveCamera(getSelectionCamera(selected, index, camera, layout));
+    if (!selected) return;
+    // A feed that arrives later must not move the camera off the selection.
+    setFramedScopeKey(scopeKey);
+    moveCamera(getSelectionCamera(selected, index, camera, layout));
   });
 
   useEffect(() => setMapCenter(camera), [setMapCenter, camera]);
@@ -64,11 +68,9 @@ export function useMainCamera(
   return { camera, targetCamera, recordCamera: setCamera, moveCamera, frameScope, changeZoom };
 }
 
-/** Identifies what the camera should frame. Null while the data to frame it is missing. */
-function getScopeKey({ scope, circle, isLoading }: ScopeResults, hasFeed: boolean): string | null {
-  if (circle) return JSON.stringify(circle);
-  const isReady = scope === 'near' ? !isLoading : hasFeed;
-  return isReady ? scope : null;
+function canFrameScope({ scope, isLoading }: ScopeResults, hasFeed: boolean): boolean {
+  if (scope === 'watch') return true;
+  return scope === 'near' ? !isLoading : hasFeed;
 }
 
 function getScopeCamera({ circle, position, quakes, scopeItems }: ScopeResults, layout: MapLayout) {

@@ -35,7 +35,6 @@ export function ResultsSheet({ results, selected, sheet }: Props) {
 
   return (
     <SheetHandleContext value={{ results, sheet, onLayout: measureHandle }}>
-      {' '}
       <BottomSheet
         ref={sheetRef}
         index={initialStopIndex}
