@@ -96,6 +96,14 @@ test('a slow answer for the previous filter does not replace the list', async ()
   expect(getRowIds()).toEqual(['chile', 'fiji']);
 });
 
+test('a layout event for a row that has left the list is ignored', async () => {
+  await renderApp();
+  const findLayoutHandler = (node) => node.props.onLayout ?? findLayoutHandler(node.parent);
+  const handleLayout = findLayoutHandler(screen.getByTestId('quake-row-fiji'));
+  await applyFilter('Hour');
+  expect(() => handleLayout({ nativeEvent: { layout: { width: 360, height: 90 } } })).not.toThrow();
+});
+
 test('"Widen filters" takes one step for each press', async () => {
   const { feed } = await renderApp(
     createServices({ features: [], settings: { timeframe: 'week' } }),

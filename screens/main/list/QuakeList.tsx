@@ -15,6 +15,7 @@ import type { ListedQuake } from '@lib/scope/scopeQuakes';
 
 import type { ScopeResults } from '../useScopeResults';
 import type { SelectedQuake } from '../useSelectedQuake';
+import { ListCell } from './ListCell';
 import { ListIntro } from './ListIntro';
 import { ListPlaceholder } from './ListPlaceholder';
 import { useListStyles } from './styles';
@@ -51,6 +52,7 @@ export function QuakeList({
         data={results.isLoading ? null : results.items}
         keyExtractor={getItemKey}
         renderItem={renderItem}
+        CellRendererComponent={ListCell}
         renderScrollComponent={renderScrollComponent}
         ListHeaderComponent={<ListIntro results={results} />}
         ListEmptyComponent={<ListPlaceholder results={results} />}
