@@ -33,9 +33,9 @@ export function FeedProvider({ children }: PropsWithChildren) {
     enabled: disclaimerAccepted,
     throwOnError: true,
     async queryFn({ client, queryKey }) {
-      const snapshot = await feeds.readSnapshot(filter);
-      if (snapshot && !client.getQueryData(queryKey)) {
-        client.setQueryData<QueryData>(queryKey, { status: 'restored', snapshot });
+      if (!client.getQueryData(queryKey)) {
+        const snapshot = await feeds.readSnapshot(filter);
+        if (snapshot) client.setQueryData<QueryData>(queryKey, { status: 'restored', snapshot });
       }
       return feeds.refreshFeed(filter);
     },
