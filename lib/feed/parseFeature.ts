@@ -1,7 +1,7 @@
 import { wrapLongitude } from '@lib/geo/coordinates';
 import { IMPACT_LEVELS, type ImpactLevel, type Quake } from '@lib/quake/quake';
 
-// Fields are checked by hand: a schema library would cost more than JSON.parse of the whole feed.
+// Plain type checks keep a schema library out of the per-event loop.
 // The usual value of a field is tested inline, because a call is expensive without a JIT.
 
 /** Any JSON value fits this shape, because reading a property of a primitive yields undefined. */

@@ -12,6 +12,7 @@ function compareIds(first: Quake, second: Quake): number {
 }
 
 export function compareStrongestFirst(first: Quake, second: Quake): number {
+  // Inlines compareNewestFirst: ties are the common case in clustering's sort.
   if (first.mag === second.mag) return second.time - first.time || compareIds(first, second);
   return (second.mag ?? -Infinity) < (first.mag ?? -Infinity) ? -1 : 1;
 }

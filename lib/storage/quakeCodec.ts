@@ -37,7 +37,7 @@ type Row = [
 const documentSchema = v.object({
   templates: v.array(templateSchema),
   prefixes: v.array(v.string()),
-  // Checked by `isWellFormed` after decoding: a schema per row would triple the restore time.
+  // Checked by `isWellFormed` after decoding, which keeps a schema out of the per-event loop.
   rows: v.custom<Row[]>(Array.isArray),
 });
 
