@@ -10,6 +10,7 @@ import { formatMagnitudeTag } from '@lib/format/quakeText';
 import { getBand } from '@lib/quake/magnitude';
 
 import { getDiscStyle, MarkerFrame, type MarkerHighlights } from './MarkerFrame';
+import { MarkerText } from './MarkerText';
 
 export function getGroupDiameter(count: number): number {
   if (count < 10) return 36;
@@ -35,13 +36,7 @@ export const GroupMarker = memo(function GroupMarker({ count, maxMag, ...highlig
         </AppText>
       </View>
       <View style={[styles.tag, { backgroundColor: colors.band[band] }]}>
-        <AppText
-          variant="monoSmall"
-          allowFontScaling={false}
-          style={{ color: colors.onBand[band] }}
-        >
-          {formatMagnitudeTag(maxMag)}
-        </AppText>
+        <MarkerText band={band} text={formatMagnitudeTag(maxMag)} />
       </View>
     </MarkerFrame>
   );

@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@components/ui/AppText';
 import { useAppearance } from '@contexts/AppearanceContext';
 import { formatMagnitude } from '@lib/format/quakeText';
 import { clampNumber } from '@lib/math';
 import { getBand, roundMagnitude } from '@lib/quake/magnitude';
 
 import { getDiscStyle, MarkerFrame, type MarkerHighlights } from './MarkerFrame';
+import { MarkerText } from './MarkerText';
 
 // The minimum fits the four characters of a negative magnitude.
 const DIAMETER = { min: 31, max: 54, atZero: 24, perMagnitude: 3.5 };
@@ -27,13 +27,7 @@ export const QuakeMarker = memo(function QuakeMarker({ mag, ...highlights }: Pro
   return (
     <MarkerFrame diameter={diameter} band={band} {...highlights}>
       <View style={[getDiscStyle(diameter), styles.disc, discColors]}>
-        <AppText
-          variant="monoSmall"
-          allowFontScaling={false}
-          style={{ color: colors.onBand[band] }}
-        >
-          {formatMagnitude(mag)}
-        </AppText>
+        <MarkerText band={band} text={formatMagnitude(mag)} />
       </View>
     </MarkerFrame>
   );

@@ -1,6 +1,7 @@
 import type { LatLon } from '@lib/geo/coordinates';
 import { getWorldSize } from '@lib/geo/mercator';
 import { type Camera, getViewport, type MapLayout } from '@lib/map/camera';
+import { sumNumbers } from '@lib/math';
 import type { Quake } from '@lib/quake/quake';
 
 import { type ClusterIndex, getZoomLevel, UNCLUSTERED_LEVEL } from './clusterIndex';
@@ -75,7 +76,7 @@ function createCluster(
 }
 
 function countEvents(buckets: number[][]): number {
-  return buckets.reduce((count, bucket) => count + bucket.length, 0);
+  return sumNumbers(buckets.map((bucket) => bucket.length));
 }
 
 function takeStrongest(quakes: readonly Quake[], buckets: number[][], limit: number): number[] {

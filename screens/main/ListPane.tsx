@@ -16,7 +16,7 @@ export function ListPane({ results, selected }: Props) {
   const { top, left } = useSafeAreaInsets();
   const frame = { width: SIDE_PANE_WIDTH + left, paddingLeft: left, paddingTop: top + SPACING.sm };
   return (
-    <View testID="list-pane" style={[styles.pane, frame]}>
+    <View style={[styles.pane, frame]}>
       <ListHeader results={results} />
       <QuakeList results={results} selected={selected} selectsOnPress />
     </View>
